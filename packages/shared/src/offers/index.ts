@@ -1,0 +1,2 @@
+export * from './apply-deals';
+export * from './deal';

@@ -1,0 +1,5 @@
+export * from './checkout';
+export * from './order';
+export * from './payment-page';
+export * from './refund';
+export * from './states';

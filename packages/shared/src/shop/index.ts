@@ -1,0 +1,3 @@
+export * from './food-facts';
+export * from './menu';
+export * from './pricing';
