@@ -1,0 +1,93 @@
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+
+/** Tells listeners that something may have changed. Topics are short, and have no spaces. */
+export interface ChangeFeed {
+  announce(...topics: string[]): void;
+  /** Returns the way to stop listening. */
+  listen(topics: readonly string[], onChange: () => void): () => void;
+  /** True once the server is stopping, when held polls must answer. */
+  closed: boolean;
+  close(): Promise<void>;
+}
+
+const CHANNEL = 'arena_changes';
+const BATCH_MS = 15;
+const TOPICS_PER_NOTICE = 80;
+const RECONNECT_MS = 500;
+
+/**
+ * Wakes held polls, in this process at once and in the others through NOTIFY. It is only ever a hint to read again.
+ * Notices go out in batches after the commit, because NOTIFY inside a transaction makes all commits take turns.
+ */
+export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
+  const local = new EventEmitter().setMaxListeners(0);
+  const wakeAll = (): void => local.eventNames().forEach((topic) => local.emit(topic));
+  const outbox = new Set<string>();
+  let link: pg.Client | null = null;
+  let flushTimer: NodeJS.Timeout | null = null;
+
+  function flush(): void {
+    flushTimer = null;
+    if (!link) return;
+    const topics = [...outbox];
+    outbox.clear();
+    while (topics.length > 0) {
+      link
+        .query('select pg_notify($1, $2)', [CHANNEL, topics.splice(0, TOPICS_PER_NOTICE).join(' ')])
+        .catch(() => {});
+    }
+  }
+
+  async function connect(): Promise<void> {
+    if (feed.closed) return;
+    const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client.on('error', () => {});
+    try {
+      await client.connect();
+      const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
+      await client.query(`listen ${CHANNEL}`);
+      client.on('notification', ({ processId, payload = '' }) => {
+        if (processId !== rows[0]?.pid) payload.split(' ').forEach((topic) => local.emit(topic));
+      });
+      await new Promise((ended) => {
+        client.once('end', ended);
+        if (feed.closed) return ended(null);
+        link = client;
+        flush();
+        // Whatever was announced while the link was down is unknown.
+        wakeAll();
+      });
+    } catch {
+      // The database is away: try again below.
+    }
+    link = null;
+    await client.end().catch(() => {});
+    if (!feed.closed) setTimeout(connect, RECONNECT_MS).unref();
+  }
+
+  const feed: ChangeFeed = {
+    closed: false,
+    announce(...topics) {
+      for (const topic of topics) {
+        local.emit(topic);
+        if (databaseUrl) outbox.add(topic);
+      }
+      if (outbox.size > 0) flushTimer ??= setTimeout(flush, BATCH_MS);
+    },
+    listen(topics, onChange) {
+      topics.forEach((topic) => local.on(topic, onChange));
+      return () => topics.forEach((topic) => local.off(topic, onChange));
+    },
+    async close() {
+      if (feed.closed) return;
+      feed.closed = true;
+      wakeAll();
+      flush();
+      await link?.query('select 1').catch(() => {});
+      await link?.end();
+    },
+  };
+  if (databaseUrl) void connect();
+  return feed;
+}

@@ -1,0 +1,24 @@
+import type { Migration } from 'kysely';
+import { venues } from './001-venues';
+import { people } from './002-people';
+import { shop } from './003-shop';
+import { orders } from './004-orders';
+import { signIn } from './005-sign-in';
+import { lane } from './006-lane';
+import { media } from './007-media';
+import { content } from './008-content';
+import { prizes } from './009-prizes';
+import { quiz } from './010-quiz';
+
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-venues': venues,
+  '002-people': people,
+  '003-shop': shop,
+  '004-orders': orders,
+  '005-sign-in': signIn,
+  '006-lane': lane,
+  '007-media': media,
+  '008-content': content,
+  '009-prizes': prizes,
+  '010-quiz': quiz,
+};

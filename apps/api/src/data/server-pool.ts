@@ -1,0 +1,31 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import { preparedName } from './statement';
+import { TYPE_PARSERS } from './type-parsers';
+
+const POOL_SIZE = 16;
+
+export function openServerPool(connectionString: string): PostgresPool {
+  const pool = new pg.Pool({
+    connectionString,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 60_000,
+    types: {
+      getTypeParser: (id: number) => TYPE_PARSERS[id] ?? pg.types.getTypeParser(id),
+    } as pg.CustomTypesConfig,
+  });
+  // A lost connection fails the query that was using it, and the pool opens another.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return {
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text: string, values: unknown[]) => client.query({ text, values, name: preparedName(text) }),
+        release: () => client.release(),
+      } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}

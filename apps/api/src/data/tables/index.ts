@@ -1,0 +1,23 @@
+import type { ContentTables } from './content';
+import type { LaneTables } from './lane';
+import type { MediaTables } from './media';
+import type { OrderTables } from './orders';
+import type { PeopleTables } from './people';
+import type { PrizesTables } from './prizes';
+import type { QuizTables } from './quiz';
+import type { ShopTables } from './shop';
+import type { SignInTables } from './sign-in';
+import type { VenueTables } from './venues';
+
+export interface Tables
+  extends
+    VenueTables,
+    PeopleTables,
+    ShopTables,
+    OrderTables,
+    SignInTables,
+    LaneTables,
+    MediaTables,
+    ContentTables,
+    PrizesTables,
+    QuizTables {}

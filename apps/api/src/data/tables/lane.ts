@@ -1,0 +1,1 @@
+export type LaneTables = Record<never, never>;

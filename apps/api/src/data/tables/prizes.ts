@@ -1,0 +1,1 @@
+export type PrizesTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Edge } from '../http/edge';
+
+export function eventsRoutes(_edge: Edge): void {}

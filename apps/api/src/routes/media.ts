@@ -1,0 +1,3 @@
+import type { Edge } from '../http/edge';
+
+export function mediaRoutes(_edge: Edge): void {}

@@ -1,0 +1,3 @@
+import type { Edge } from '../http/edge';
+
+export function menuImportRoutes(_edge: Edge): void {}

@@ -1,0 +1,3 @@
+import type { Edge } from '../http/edge';
+
+export function paymentsRoutes(_edge: Edge): void {}

@@ -1,0 +1,3 @@
+import type { Edge } from '../http/edge';
+
+export function quizRoutes(_edge: Edge): void {}

@@ -1,0 +1,40 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from './http/build-app';
+import { SWEEPS } from './jobs';
+import { startSweeps, type Sweep } from './jobs/sweep';
+import { closeArena } from './open-arena';
+import type { Arena } from './services/arena';
+import { SetupProblem } from './settings';
+
+export interface RunningServer {
+  app: FastifyInstance;
+  /** Finishes the requests and sweeps under way, then closes the arena. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(arena: Arena, sweeps: Sweep[] = SWEEPS): Promise<RunningServer> {
+  const { settings } = arena;
+  const app = await buildApp(arena);
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
+  } catch (cause) {
+    await closeArena(arena);
+    if ((cause as NodeJS.ErrnoException).syscall !== 'listen') throw cause;
+    throw new SetupProblem(
+      `Could not listen on ${settings.HOST}:${settings.PORT}. If it is in use, set another PORT.`,
+      { cause },
+    );
+  }
+  // Port 0 asks for any free one.
+  settings.PORT = (app.server.address() as AddressInfo).port;
+  const stopSweeps = startSweeps(arena, sweeps);
+  return {
+    app,
+    async stop() {
+      await arena.changes.close();
+      await Promise.all([app.close(), stopSweeps()]);
+      await closeArena(arena);
+    },
+  };
+}
