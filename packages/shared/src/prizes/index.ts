@@ -1,1 +1,3 @@
-export {};
+export * from './draw';
+export * from './prize';
+export * from './wins';
