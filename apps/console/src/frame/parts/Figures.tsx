@@ -1,0 +1,34 @@
+import { palette, typeScale, type Tone } from '@arena/shared';
+import { Box, Card, Typography } from '@mui/material';
+import type { ReactElement, ReactNode } from 'react';
+
+export function Figures({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Box sx={{ display: 'grid', gap: 1, gridTemplateColumns: 'repeat(auto-fit, minmax(180px, 1fr))' }}>
+      {children}
+    </Box>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  value: ReactNode;
+  note?: ReactNode;
+  tone?: Tone;
+}
+
+export function Figure({ label, value, note, tone }: FigureProps): ReactElement {
+  return (
+    <Card role="group" aria-label={label} sx={{ p: 2 }}>
+      <Typography variant="h2" component="p" fontSize={12}>
+        {label}
+      </Typography>
+      <Typography
+        sx={{ ...typeScale.title, color: palette[tone ?? 'headline'], fontVariantNumeric: 'tabular-nums' }}
+      >
+        {value}
+      </Typography>
+      {note && <Typography variant="caption">{note}</Typography>}
+    </Card>
+  );
+}
