@@ -11,6 +11,7 @@ export const emailAddress = z
   .toLowerCase()
   .max(254)
   .pipe(z.email('Enter an email address, such as sam@example.com.'));
+export const typedPassword = z.string().min(1, 'Enter your password.').max(200, 'That is too long.');
 export const displayName = requiredText(40);
 export const phoneNumber = text(24).regex(/^\+?[\d ()-]{7,}$/, 'Enter a phone number, such as 07700 900123.');
 
@@ -69,7 +70,7 @@ export const changeEmail = endpoint({
   path: '/api/me/email',
   summary: 'Change your email address',
   access: 'signed_in',
-  body: z.object({ email: emailAddress, password: z.string().min(1, 'Enter your password.').max(200) }),
+  body: z.object({ email: emailAddress, password: typedPassword }),
   response: profileSchema,
 });
 
