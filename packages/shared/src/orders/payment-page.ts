@@ -4,7 +4,13 @@ import { uuid } from '../core/fields';
 import { checkoutSchema } from './checkout';
 
 /** The secret is good for one checkout, and is all that the payment page has. */
-export const paymentPageParams = z.object({ id: uuid, secret: z.string().max(64) });
+export const paymentPageParams = z.object({
+  id: uuid,
+  secret: z
+    .string()
+    .max(64)
+    .regex(/^[\w-]+$/),
+});
 
 export const paymentProgressSchema = checkoutSchema.pick({ state: true, cancelReason: true }).extend({
   /** Set while the bank is asking the fan to confirm. */

@@ -11,10 +11,17 @@ type Refundable = Pick<OrderLine, 'qty' | 'refundedQty' | 'creditPence' | 'cardP
 
 /** What refunding `qty` more of a line gives back. However the line is divided, the parts add up to its shares. */
 export function refundShares(line: Refundable, qty: number): { creditPence: number; cardPence: number } {
-  const part = (share: number): number =>
-    Math.floor((share * (line.refundedQty + qty)) / line.qty) -
-    Math.floor((share * line.refundedQty) / line.qty);
-  return { creditPence: part(line.creditPence), cardPence: part(line.cardPence) };
+  const net = line.creditPence + line.cardPence;
+  const upTo = (units: number): { creditPence: number; cardPence: number } => {
+    const total = Math.floor((net * units) / line.qty);
+    const creditPence = net === 0 ? 0 : Math.floor((total * line.creditPence) / net);
+    return { creditPence, cardPence: total - creditPence };
+  };
+  const [before, after] = [upTo(line.refundedQty), upTo(line.refundedQty + qty)];
+  return {
+    creditPence: after.creditPence - before.creditPence,
+    cardPence: after.cardPence - before.cardPence,
+  };
 }
 
 export const refundRequestSchema = z.object({
