@@ -1,1 +1,5 @@
-export {};
+export * from './actions';
+export * from './conflicts';
+export * from './lanes';
+export * from './queue';
+export * from './rules';
