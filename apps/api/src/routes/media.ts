@@ -1,3 +1,60 @@
+import { allowMediaPreviews, byId, DONE, storedMediaSchema, UPLOAD_PATH } from '@arena/shared';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Edge } from '../http/edge';
+import { findMedia, storeMedia } from '../services/media';
+import { publicUrl } from '../settings';
 
-export function mediaRoutes(_edge: Edge): void {}
+// A browser's <img> and <video> cannot send a bearer header, so an editor's token also travels as this cookie.
+const PREVIEW_COOKIE = 'arena_preview';
+const IN_COOKIE = new RegExp(`(?:^|; )${PREVIEW_COOKIE}=([\\w-]{1,200})`);
+
+const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  (/^Bearer (\S{1,200})$/.exec(headers.authorization ?? '') ?? IN_COOKIE.exec(headers.cookie ?? ''))?.[1];
+
+const widthQuery = z.object({ w: z.coerce.number().positive().max(100_000).optional() });
+
+export async function mediaRoutes({ app, arena }: Edge): Promise<void> {
+  app.get<{ Params: z.output<typeof byId>; Querystring: z.output<typeof widthQuery> }>(
+    '/media/:id',
+    {
+      config: { access: 'public', compress: false },
+      schema: { summary: 'Fetch a picture or a video', params: byId, querystring: widthQuery },
+      onError: async (_request, reply) => void reply.header('cache-control', 'no-store'),
+    },
+    async (request, reply) => {
+      const { folder, name, isPublic } = await findMedia(arena, {
+        id: request.params.id,
+        wantedWidth: request.query.w,
+        token: tokenOf(request),
+      });
+      return reply
+        .header('cache-control', isPublic ? 'public, max-age=31536000, immutable' : 'no-store')
+        .sendFile(name, folder, { cacheControl: false });
+    },
+  );
+
+  const { path, access, summary } = allowMediaPreviews;
+  app.post(path, { config: { access }, schema: { summary } }, async (request, reply) => {
+    const secure = publicUrl(arena.settings).startsWith('https:') ? '; Secure' : '';
+    const cookie = `${PREVIEW_COOKIE}=${tokenOf(request)}; Path=/media; HttpOnly; SameSite=Strict${secure}`;
+    return reply.header('set-cookie', cookie).send(DONE);
+  });
+
+  await app.register(async (uploads) => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', (_request, _body, next) => next(null));
+    uploads.post(
+      UPLOAD_PATH,
+      {
+        config: { access: 'editor' },
+        schema: { summary: 'Upload a picture or a video as the body', response: { 200: storedMediaSchema } },
+      },
+      ({ raw, headers }) =>
+        // What is left of a refused file is discarded, since a browser reads no answer until it has sent it all.
+        storeMedia(arena, raw, { declaredBytes: Number(headers['content-length'] ?? 0) }).finally(() =>
+          raw.resume(),
+        ),
+    );
+  });
+}

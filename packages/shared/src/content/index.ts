@@ -1,1 +1,2 @@
-export {};
+export * from './exclusive';
+export * from './rich-text';

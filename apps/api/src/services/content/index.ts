@@ -1,0 +1,3 @@
+export { exclusiveKeeper } from './exclusive-keeper';
+export { exclusiveCards, readExclusive } from './exclusives';
+export { copyContent, shiftContent } from './move-content';

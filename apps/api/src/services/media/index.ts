@@ -1,0 +1,3 @@
+export { findMedia } from './find-media';
+export { checkUpload, storeMedia } from './store-media';
+export { sweepMedia } from './sweep-media';

@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+
+const ALWAYS = `'2000-01-01Z'::timestamptz`;
+const ANNOUNCED = `e.status <> 'draft' and not e.retired`;
+
+/**
+ * Everywhere that an upload's address can be saved: the text that may hold it, and the moment from which that
+ * use lets fans fetch it (null for never). A file that is in none of these is private, and is swept away.
+ */
+const USES = [
+  `select floor_plan_url, ${ALWAYS} from venues`,
+  `select image_url, ${ALWAYS} from menu_items`,
+  `select concat(artwork_url, description), case when ${ANNOUNCED} then ${ALWAYS} end from events e`,
+  `select concat(o.image_url, o.body),
+     case when e.id is null or (${ANNOUNCED}) then coalesce(o.starts_at, ${ALWAYS}) end
+   from offers o left join events e on e.id = o.event_id where not o.retired`,
+  `select cover_url, case when announced then ${ALWAYS} end from timed_exclusives`,
+  `select concat(media_url, body), case when announced then coalesce(release_at, ${ALWAYS}) end
+   from timed_exclusives`,
+];
+
+export const mediaUses = sql.raw(`(${USES.join(' union all ')}) as uses (mentions, public_from)`);
