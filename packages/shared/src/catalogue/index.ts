@@ -1,1 +1,3 @@
 export * from './records';
+export * from './event-range';
+export * from './slot-changes';

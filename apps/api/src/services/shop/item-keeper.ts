@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../accounts/sessions';
 import type { Arena } from '../arena';
 import { recordChange } from '../audit/record-change';
+import { checkUpload } from '../media';
 import { recordKeeper } from '../records/record-keeper';
 import { badField } from '../refusal';
 import { requireOutlet } from './outlet-keeper';
@@ -54,6 +55,7 @@ export const itemKeeper = recordKeeper<'menuItems', MenuItemInput, MenuItemRecor
     if (before && before.outletId !== input.outletId)
       throw badField('outletId', 'An item cannot move to another outlet. Copy it there instead.');
     await requireOutlet(tx, input.outletId);
+    await checkUpload(tx, 'imageUrl', input.imageUrl, 'image');
     return {
       ...input,
       allergens: input.allergens && [...new Set(input.allergens)],

@@ -56,9 +56,8 @@ export const outletKeeper = recordKeeper<'outlets', OutletInput, OutletRecord>({
     for (const eventId of await comingEventIds(tx, input.venueId)) await addDefaultSlots(tx, eventId);
   },
   async beforeRemove(tx, { id, name }) {
-    // A checkout under way holds its slot's row, so this waits for it and then sees its order.
-    await tx.db.updateTable('slots').set({ retired: true }).where('outletId', '=', id).execute();
     await refuseWhileOrdersWait(tx, { outletId: id }, name);
+    await tx.db.updateTable('slots').set({ retired: true }).where('outletId', '=', id).execute();
     await tx.db.updateTable('menuItems').set({ retired: true }).where('outletId', '=', id).execute();
   },
 });

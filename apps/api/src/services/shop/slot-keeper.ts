@@ -70,5 +70,5 @@ export const slotKeeper = recordKeeper<'slots', SlotInput, SlotRecord>({
     if (before && (before.startsAt !== input.startsAt || before.name !== input.name))
       announceTimetable(tx, input.eventId, [input.outletId]);
   },
-  beforeRemove: (tx, { id, eventId }) => refuseWhileOrdersWait(tx, { eventId, slotId: id }, 'This slot'),
+  beforeRemove: (tx, { id, name }) => refuseWhileOrdersWait(tx, { id }, name ? `“${name}”` : 'That slot'),
 });

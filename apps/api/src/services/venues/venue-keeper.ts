@@ -1,5 +1,6 @@
 import type { VenueInput, VenueRecord } from '@arena/shared';
 import { nowInstant, type Arena } from '../arena';
+import { checkUpload } from '../media';
 import { recordKeeper } from '../records/record-keeper';
 import { badField, conflict } from '../refusal';
 
@@ -10,6 +11,7 @@ export const venueKeeper = recordKeeper<'venues', VenueInput, VenueRecord>({
   search: ['name', 'address'],
   sort: ['name', 'address', 'timeZone'],
   retires: true,
+  beforeSave: (tx, { input }) => checkUpload(tx, 'floorPlanUrl', input.floorPlanUrl, 'image'),
   async beforeRemove(tx, venue) {
     const coming = await tx.db
       .selectFrom('events')
