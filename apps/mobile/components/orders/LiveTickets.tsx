@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function LiveTickets(_props: { eventId: string }): ReactNode {
+  return null;
+}

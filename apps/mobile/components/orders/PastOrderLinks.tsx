@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PastOrderLinks(_props: { eventId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** Mounted once, after saved state is read and the first screen is drawn. */
+export function useLaneStartUp(): void {}

@@ -1,0 +1,7 @@
+import type { PushSource } from '../stores/push-channel';
+
+/** Polled by the `PushChannel` while someone is signed in. */
+export const quizPushSources: PushSource[] = [];
+
+/** Mounted once, after saved state is read and the first screen is drawn. */
+export function useQuizStartUp(): void {}
