@@ -19,6 +19,7 @@ const environmentSchema = z
     ARENA_REDIRECT_URLS: list.pipe(z.array(z.url())).default([]),
     ARENA_TRUST_PROXY: z.stringbool().default(false),
     ARENA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    ARENA_METRICS_TOKEN: z.string().min(16).optional(),
     ARENA_PAYMENTS: z.enum(['sandbox', 'stripe']).optional(),
     STRIPE_SECRET_KEY: z.string().optional(),
     STRIPE_PUBLISHABLE_KEY: z.string().optional(),

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { Refusal } from '../services/refusal';
 import { SetupProblem } from '../settings';
+import { addBackup } from './commands/backup';
 import { addCheckBooks } from './commands/check-books';
 import { addCreateEditor } from './commands/create-editor';
 import { addDemo } from './commands/demo';
@@ -12,7 +13,7 @@ import { addVerifyDraw } from './commands/verify-draw';
 const program = new Command('arena').description(
   "The arena's server and its tools. Settings come from the environment.",
 );
-for (const addCommand of [addDemo, addServe, addCreateEditor, addImportMenu, addCheckBooks, addVerifyDraw])
+for (const addCommand of [addDemo, addServe, addCreateEditor, addImportMenu, addCheckBooks, addVerifyDraw, addBackup])
   addCommand(program);
 
 try {

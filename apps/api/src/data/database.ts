@@ -17,8 +17,13 @@ export async function openDatabase(settings: Settings): Promise<Db> {
   });
 }
 
-export async function migrate(db: Db): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+const migratorFor = (db: Db): Migrator => new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+
+/** Brings the schema up to date, or as far as the migration named. */
+export async function migrate(db: Db, upTo?: string): Promise<void> {
+  const { error } = await (upTo ? migratorFor(db).migrateTo(upTo) : migratorFor(db).migrateToLatest());
   if (error) throw error;
 }
+
+export const latestAppliedMigration = async (db: Db): Promise<string | undefined> =>
+  (await migratorFor(db).getMigrations()).findLast((migration) => migration.executedAt)?.name;

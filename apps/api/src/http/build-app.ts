@@ -16,9 +16,11 @@ import { checkAccess } from '../services/accounts/access';
 import { findSession } from '../services/accounts/sessions';
 import type { Arena } from '../services/arena';
 import { notFound } from '../services/refusal';
+import { controlCrowd } from './crowd-control';
 import { createEdge } from './edge';
 import { sendError } from './errors';
 import { serveFrontEnds } from './front-ends';
+import { serveMetrics } from './metrics';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -96,6 +98,8 @@ export async function buildApp(arena: Arena): Promise<FastifyInstance> {
     next();
   });
   guardRoutes(app, arena);
+  controlCrowd(app, arena.clock);
+  serveMetrics(app, arena);
 
   // Lets Metro's and Vite's pages call the demo during development.
   if (arena.settings.demo) {
