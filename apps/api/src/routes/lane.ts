@@ -10,6 +10,7 @@ import {
   markSoldOut,
   pauseLane,
   resolveLaneConflict,
+  sendLaneAction,
   watchBoard,
   watchLaneQueue,
   type LaneRef,
@@ -17,6 +18,7 @@ import {
 import type { Edge } from '../http/edge';
 import { boardPage } from '../pages/board';
 import { sendErrorPage, sendPage } from '../pages/layout';
+import { applyAction } from '../services/lane/actions';
 import { laneItems, setPaused, setSoldOut } from '../services/lane/availability';
 import { watchLaneBoard } from '../services/lane/board';
 import { acknowledgeConflict, listConflicts, resolveConflict } from '../services/lane/conflicts';
@@ -27,6 +29,9 @@ import { watchQueue } from '../services/lane/queue';
 export function laneRoutes({ arena, app, serve }: Edge): void {
   serve(listMyLanes, ({ actor }) => lanesFor(arena, actor));
   serve(watchLaneQueue, ({ actor, params, query }) => watchQueue(arena, actor, params, query));
+  serve(sendLaneAction, async ({ actor, params, body }) =>
+    applyAction(arena, actor, await enterLane(arena, actor, params), body),
+  );
   serve(findByCollectionCode, async ({ actor, params, query }) =>
     matchCode(arena, await enterLane(arena, actor, params), query.code),
   );

@@ -1,5 +1,6 @@
 export * from './actions';
 export * from './conflicts';
+export * from './device-copy';
 export * from './lanes';
 export * from './queue';
 export * from './rules';

@@ -3,6 +3,7 @@ import { brokenConstraint } from '../../data/errors';
 import { atomically, type Arena } from '../arena';
 import { isMailSetUp } from '../mail';
 import { badField, found } from '../refusal';
+import { usedUpOfferIds } from '../shop/own-limits';
 import { offerConfirmation } from './confirmation';
 import { checkPassword } from './credentials';
 import { voidLinks } from './mail-links';
@@ -22,7 +23,7 @@ export async function readProfile(arena: Arena, userId: string): Promise<Profile
   return {
     ...user,
     mustConfirmEmail: isMailSetUp(arena) && !emailConfirmed,
-    usedUpOfferIds: [],
+    usedUpOfferIds: await usedUpOfferIds(arena, userId),
   };
 }
 
