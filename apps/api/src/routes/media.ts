@@ -7,6 +7,7 @@ import { publicUrl } from '../settings';
 
 // A browser's <img> and <video> cannot send a bearer header, so an editor's token also travels as this cookie.
 const PREVIEW_COOKIE = 'arena_preview';
+const PREVIEW_SECONDS = 30 * 24 * 60 * 60;
 const IN_COOKIE = new RegExp(`(?:^|; )${PREVIEW_COOKIE}=([\\w-]{1,200})`);
 
 const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
@@ -37,7 +38,7 @@ export async function mediaRoutes({ app, arena }: Edge): Promise<void> {
   const { path, access, summary } = allowMediaPreviews;
   app.post(path, { config: { access }, schema: { summary } }, async (request, reply) => {
     const secure = publicUrl(arena.settings).startsWith('https:') ? '; Secure' : '';
-    const cookie = `${PREVIEW_COOKIE}=${tokenOf(request)}; Path=/media; HttpOnly; SameSite=Strict${secure}`;
+    const cookie = `${PREVIEW_COOKIE}=${tokenOf(request)}; Path=/media; HttpOnly; SameSite=Strict; Max-Age=${PREVIEW_SECONDS}${secure}`;
     return reply.header('set-cookie', cookie).send(DONE);
   });
 

@@ -60,7 +60,16 @@ export const getOffer = endpoint({
   response: offerSchema,
 });
 
-const useLimit = z.int().min(1, 'Use 1 or more, or leave it empty.').max(1_000_000).nullable().default(null);
+const offerStateSchema = z.enum(['scheduled', 'running', 'claimed', 'ended']);
+export type OfferState = z.output<typeof offerStateSchema>;
+const offerPeriodSchema = z.enum(['current', 'ended']);
+
+const limitOnUses = z
+  .int()
+  .min(1, 'Use 1 or more, or leave it empty.')
+  .max(1_000_000)
+  .nullable()
+  .default(null);
 
 export const offerRecords = staffRecords('offers', {
   fields: {
@@ -73,16 +82,22 @@ export const offerRecords = staffRecords('offers', {
     startsAt: instant.nullable().default(null),
     validUntil: instant,
     rule: priceRuleSchema.nullable().default(null),
-    perPersonLimit: useLimit,
-    totalLimit: useLimit,
+    perPersonLimit: limitOnUses,
+    totalLimit: limitOnUses,
   },
   shown: {
     eventTitle: z.string().nullable(),
     timeZone: z.string(),
     /** Counts against the limit, so it includes checkouts that are awaiting payment. */
     used: z.int(),
+    /** Paid checkouts that used it, less those that gave the use back. */
+    paidUses: z.int(),
+    /** What it took off those checkouts. */
+    costPence: z.int(),
+    state: offerStateSchema,
+    period: offerPeriodSchema,
   },
-  filters: { venueId: uuid, eventId: uuid },
+  filters: { venueId: uuid, eventId: uuid, period: offerPeriodSchema },
 });
 export type OfferInput = z.output<typeof offerRecords.input>;
 export type OfferRecord = z.output<typeof offerRecords.record>;

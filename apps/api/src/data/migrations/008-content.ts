@@ -26,4 +26,7 @@ select x.*, v.time_zone, e.title as event_title, e.status <> 'draft' and not e.r
 from exclusives x
 join events e on e.id = x.event_id
 join venues v on v.id = e.venue_id;
+
+-- What an offer has cost is added up from this alone.
+create index offer_costs on offer_uses (offer_id) include (checkout_id, saving_pence) where not returned;
 `);

@@ -1,12 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   choicesOf,
   describeRule,
   OFFERS_AT_ONCE,
   type OfferInput,
   type OfferRecord,
+  type OfferState,
   type PriceRule,
 } from '@arena/shared';
-import { isDeepStrictEqual } from 'node:util';
+import { sql, type RawBuilder } from 'kysely';
 import { nowInstant, type Arena } from '../arena';
 import { recordChange } from '../audit/record-change';
 import { checkUpload } from '../media';
@@ -60,6 +62,13 @@ async function checkRule(tx: Arena, rule: PriceRule, venueId: string): Promise<v
   }
 }
 
+// Unpaid checkouts are few and indexed, so leaving them out is quicker than joining every paid one.
+const overPaidUses = (figure: string): RawBuilder<number> => sql`(
+  select ${sql.raw(figure)} from offer_uses u
+  where u.offer_id = o.id and not u.returned
+    and u.checkout_id not in (select id from checkouts where state in ('open', 'claimed'))
+)`;
+
 export const offerKeeper = recordKeeper<'offers', OfferInput, OfferRecord>({
   table: 'offers',
   noun: 'offer',
@@ -70,9 +79,19 @@ export const offerKeeper = recordKeeper<'offers', OfferInput, OfferRecord>({
       .innerJoin('venues as v', 'v.id', 'o.venueId')
       .leftJoin('events as e', 'e.id', 'o.eventId')
       .selectAll('o')
-      .select(['v.timeZone', 'e.title as eventTitle']),
+      .select([
+        'v.timeZone',
+        'e.title as eventTitle',
+        overPaidUses('count(*)').as('paidUses'),
+        overPaidUses('coalesce(sum(saving_pence), 0)').as('costPence'),
+        sql<OfferState>`case when o.valid_until <= ${nowInstant(arena)} then 'ended'
+          when o.starts_at > ${nowInstant(arena)} then 'scheduled'
+          when o.used = o.total_limit then 'claimed' else 'running' end`.as('state'),
+        sql<OfferRecord['period']>`case when o.valid_until <= ${nowInstant(arena)} then 'ended'
+          else 'current' end`.as('period'),
+      ]),
   search: ['title', 'eventTitle'],
-  sort: ['validUntil', 'title', 'eventTitle', 'used'],
+  sort: ['validUntil', 'title', 'eventTitle'],
   constraints: { offer_within_total: ['totalLimit', 'It has already been used more often than that.'] },
   async beforeSave(tx, { id, input }) {
     const { rule, startsAt, validUntil } = input;
