@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { isLiveKey } from './services/payments/stripe/keys';
 
 const origin = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
 const list = z.string().transform((value) => value.split(',').map((entry) => entry.trim()));
@@ -24,6 +25,11 @@ const environmentSchema = z
     STRIPE_SECRET_KEY: z.string().optional(),
     STRIPE_PUBLISHABLE_KEY: z.string().optional(),
     STRIPE_WEBHOOK_SECRET: z.string().optional(),
+    /** A stand-in for Stripe on this machine, for tests. */
+    STRIPE_API_URL: z
+      .string()
+      .regex(/^http:\/\/(127\.0\.0\.1|localhost):\d+$/, 'must look like http://127.0.0.1:12111')
+      .optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     ARENA_MAIL_FROM: z.string().optional(),
   })
@@ -44,6 +50,14 @@ const environmentSchema = z
         ],
         'for real payments',
       );
+      const refuse = (name: keyof typeof env, message: string): void =>
+        context.addIssue({ code: 'custom', path: [name], message });
+      const live = isLiveKey(env.STRIPE_SECRET_KEY);
+      if (live && env.STRIPE_API_URL) refuse('STRIPE_API_URL', 'cannot be used with live keys');
+      if (live && env.ARENA_PUBLIC_URL?.startsWith('http:')) refuse('ARENA_PUBLIC_URL', 'must be https with live keys');
+      // It is sent to every browser, so a secret key put here by mistake must stop the server.
+      if (env.STRIPE_PUBLISHABLE_KEY?.startsWith(live ? 'pk_live_' : 'pk_test_') === false)
+        refuse('STRIPE_PUBLISHABLE_KEY', "must be a pk_ key of the secret key's mode");
     }
     if (env.SMTP_URL) need(['ARENA_MAIL_FROM'], 'to send mail');
   });
