@@ -1,1 +1,2 @@
-export {};
+export * from './books';
+export * from './page-actions';
