@@ -54,7 +54,8 @@ const environmentSchema = z
         context.addIssue({ code: 'custom', path: [name], message });
       const live = isLiveKey(env.STRIPE_SECRET_KEY);
       if (live && env.STRIPE_API_URL) refuse('STRIPE_API_URL', 'cannot be used with live keys');
-      if (live && env.ARENA_PUBLIC_URL?.startsWith('http:')) refuse('ARENA_PUBLIC_URL', 'must be https with live keys');
+      if (live && env.ARENA_PUBLIC_URL?.startsWith('http:'))
+        refuse('ARENA_PUBLIC_URL', 'must be https with live keys');
       // It is sent to every browser, so a secret key put here by mistake must stop the server.
       if (env.STRIPE_PUBLISHABLE_KEY?.startsWith(live ? 'pk_live_' : 'pk_test_') === false)
         refuse('STRIPE_PUBLISHABLE_KEY', "must be a pk_ key of the secret key's mode");

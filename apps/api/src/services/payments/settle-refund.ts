@@ -10,24 +10,40 @@ const SWEEP_BATCH = 20;
 /** Sends a refund's card part, or reads how it stands. It rejects if the outcome is still unknown. */
 export async function settleRefund(arena: Arena, refundId: string): Promise<void> {
   const { processor, db } = arena;
-  const { checkoutId, paymentRef, processorRef, attempt, cardPence } = await db
+  const { checkoutId, orderId, state, paymentRef, processorRef, attempt, cardPence } = await db
     .selectFrom('refunds as r')
     .innerJoin('checkouts as c', 'c.id', 'r.checkoutId')
-    .select(['r.checkoutId', 'r.processorRef', 'r.attempt', 'r.cardPence', 'c.paymentRef'])
+    .select([
+      'r.checkoutId',
+      'r.orderId',
+      'r.state',
+      'r.processorRef',
+      'r.attempt',
+      'r.cardPence',
+      'c.paymentRef',
+    ])
     .where('r.id', '=', refundId)
     .executeTakeFirstOrThrow();
-  if (!processor || !paymentRef || cardPence === 0) return;
+  if (!processor || !paymentRef || cardPence === 0 || state === 'failed') return;
   const { ref, status } = processorRef
     ? await processor.readRefund(processorRef)
     : await processor.refund({ checkoutId, ref: paymentRef }, { refundId, attempt, amountPence: cardPence });
-  await db
-    .updateTable('refunds')
-    .set({ processorRef: ref, state: status, ...(status !== 'pending' && { settleAt: null }) })
-    .where('id', '=', refundId)
-    .where('attempt', '=', attempt)
-    // A refund only goes from pending to succeeded to failed, so a slow reader cannot turn it back.
-    .where('state', 'in', status === 'pending' ? ['pending'] : ['pending', 'succeeded'])
-    .execute();
+  const store = (scope: Arena): Promise<unknown> =>
+    scope.db
+      .updateTable('refunds')
+      .set({ processorRef: ref, state: status, ...(status !== 'pending' && { settleAt: null }) })
+      .where('id', '=', refundId)
+      .where('attempt', '=', attempt)
+      // A refund only goes from pending to succeeded to failed, so a slow reader cannot turn it back.
+      .where('state', 'in', status === 'pending' ? ['pending'] : ['pending', 'succeeded'])
+      .returning('id')
+      .executeTakeFirst();
+  if (status !== 'failed') return void (await store(arena));
+  await atomically(arena, async (tx) => {
+    if (!(await store(tx))) return;
+    const summary = `A card refund of ${showPounds(cardPence)} failed, and is still owed (${ref})`;
+    await recordChange(tx, { actorId: null, action: 'refund', subjectId: orderId ?? checkoutId, summary });
+  });
 }
 
 /** Leaves an unknown outcome to the sweep. Inside a transaction it leaves everything to the sweep. */

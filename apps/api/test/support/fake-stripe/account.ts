@@ -2,7 +2,8 @@ import { sumOf } from '@arena/shared';
 import type Stripe from 'stripe';
 import { ErrorReply, invalid, newId, newIntent, newRefund, nowSeconds } from './objects';
 
-export type Card = 'success' | 'wallet' | 'challenge' | 'slow_bank' | 'decline' | 'insufficient_funds' | 'stolen';
+export type Card =
+  'success' | 'wallet' | 'challenge' | 'slow_bank' | 'decline' | 'insufficient_funds' | 'stolen';
 export type RefundStatus = 'succeeded' | 'pending' | 'failed';
 export type Announce = (type: Stripe.Event.Type, object: object) => void;
 
@@ -69,7 +70,11 @@ export class Account {
     const declineCode = DECLINE_CODES[card];
     if (declineCode) {
       this.fail(intent, { type: 'card_error', code: 'card_declined', decline_code: declineCode });
-      throw new ErrorReply(402, { ...intent.last_payment_error!, message: 'Declined.', payment_intent: intent });
+      throw new ErrorReply(402, {
+        ...intent.last_payment_error!,
+        message: 'Declined.',
+        payment_intent: intent,
+      });
     }
     intent.last_payment_error = null;
     if (card === 'challenge') intent.status = 'requires_action';
@@ -126,7 +131,9 @@ export class Account {
     return {
       captures: captured.length,
       capturedPence: sumOf(captured, (intent) => intent.amount_received),
-      refundedPence: sumOf([...this.refunds.values()], (refund) => (refund.status === 'failed' ? 0 : refund.amount)),
+      refundedPence: sumOf([...this.refunds.values()], (refund) =>
+        refund.status === 'failed' ? 0 : refund.amount,
+      ),
       /** Authorised, and neither captured nor released. */
       heldPence: sumOf(intents, (intent) => intent.amount_capturable),
       chargedTwice: captured.length - new Set(captured.map((intent) => intent.metadata.checkoutId)).size,
@@ -134,7 +141,11 @@ export class Account {
   }
 
   private authorise(intent: Stripe.PaymentIntent) {
-    Object.assign(intent, { status: 'requires_capture', amount_capturable: intent.amount, latest_charge: newId('ch') });
+    Object.assign(intent, {
+      status: 'requires_capture',
+      amount_capturable: intent.amount,
+      latest_charge: newId('ch'),
+    });
     this.announce('payment_intent.amount_capturable_updated', intent);
   }
 

@@ -60,7 +60,11 @@ export async function startFakeStripe() {
     totals: () => fake.account.totals(),
     async deliver(event: object, arenaUrl: string, signing: { secret?: string; timestamp?: number } = {}) {
       const payload = JSON.stringify(event, null, 2);
-      const signature = Stripe.webhooks.generateTestHeaderString({ payload, secret: WEBHOOK_SECRET, ...signing });
+      const signature = Stripe.webhooks.generateTestHeaderString({
+        payload,
+        secret: WEBHOOK_SECRET,
+        ...signing,
+      });
       const response = await fetch(`${arenaUrl}/webhooks/stripe`, {
         method: 'POST',
         headers: { 'content-type': 'application/json; charset=utf-8', 'stripe-signature': signature },
@@ -91,7 +95,8 @@ export async function startFakeStripe() {
     const url = new URL(incoming.url!, 'http://127.0.0.1');
     const body = await text(incoming).catch(() => null);
     if (body === null) return null;
-    if (incoming.headers.authorization !== `Bearer ${SECRET_KEY}`) return errorOf(401, 'invalid_request_error');
+    if (incoming.headers.authorization !== `Bearer ${SECRET_KEY}`)
+      return errorOf(401, 'invalid_request_error');
     const id = url.pathname.split('/')[3];
     const route = ROUTES[`${incoming.method} ${id ? url.pathname.replace(`/${id}`, '/:id') : url.pathname}`];
     if (!route) return errorOf(404, 'invalid_request_error');

@@ -90,7 +90,10 @@ export const newRefund = (
 });
 
 /** A page of a list, newest first. */
-export function listOf<T extends { id: string }>(oldestFirst: T[], query: URLSearchParams): Stripe.ApiList<T> {
+export function listOf<T extends { id: string }>(
+  oldestFirst: T[],
+  query: URLSearchParams,
+): Stripe.ApiList<T> {
   const after = query.get('starting_after');
   const end = after ? oldestFirst.findIndex(({ id }) => id === after) : oldestFirst.length;
   if (end < 0) throw invalid(`No such object: '${after}'`, 'resource_missing');

@@ -40,11 +40,15 @@ interface Request {
 
 const metadataOf = (params: URLSearchParams): Stripe.Metadata =>
   Object.fromEntries(
-    [...params].filter(([name]) => name.startsWith('metadata[')).map(([name, value]) => [name.slice(9, -1), value]),
+    [...params]
+      .filter(([name]) => name.startsWith('metadata['))
+      .map(([name, value]) => [name.slice(9, -1), value]),
   );
 
 const expanded = ({ account, params }: Request, intent: Stripe.PaymentIntent) =>
-  params.get('expand[0]')?.endsWith('latest_charge') ? { ...intent, latest_charge: account.chargeOf(intent) } : intent;
+  params.get('expand[0]')?.endsWith('latest_charge')
+    ? { ...intent, latest_charge: account.chargeOf(intent) }
+    : intent;
 
 function create({ account, params }: Request) {
   if (params.has('payment_method_types[0]')) throw invalid('Unknown parameter.', 'parameter_unknown');
@@ -74,7 +78,10 @@ function list(request: Request) {
 export const ROUTES: Record<string, [Operation, (request: Request) => object]> = {
   'POST /v1/payment_intents': ['create', create],
   'POST /v1/payment_intents/:id/confirm': ['confirm', confirm],
-  'POST /v1/payment_intents/:id/capture': ['capture', ({ account, id, fault }) => account.capture(id, fault === 'decline')],
+  'POST /v1/payment_intents/:id/capture': [
+    'capture',
+    ({ account, id, fault }) => account.capture(id, fault === 'decline'),
+  ],
   'POST /v1/payment_intents/:id/cancel': ['cancel', ({ account, id }) => account.cancel(id)],
   'GET /v1/payment_intents/:id': ['read', (request) => expanded(request, request.account.intent(request.id))],
   'GET /v1/payment_intents': ['list', list],

@@ -52,7 +52,8 @@ export type CallStripe = <T>(operation: Operation, request: (stripe: Stripe) => 
 function pacer(limit: number): () => Promise<void> {
   const turn = pThrottle({ limit, interval: 1000, strict: true })(async () => {});
   return async () => {
-    if (turn.queueSize >= limit * LONGEST_QUEUE_SECONDS) throw new Error('Too many calls are waiting for Stripe.');
+    if (turn.queueSize >= limit * LONGEST_QUEUE_SECONDS)
+      throw new Error('Too many calls are waiting for Stripe.');
     await turn();
   };
 }

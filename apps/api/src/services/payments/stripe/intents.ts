@@ -74,11 +74,14 @@ export function stripeIntents(call: CallStripe): Intents {
       change('cancel', payment, (intents, options) => intents.cancel(payment.ref, {}, options)).catch(
         async (error: unknown) => {
           const now = await afterRefusal(payment)(error);
-          if (now.status === 'cancelled' || now.status === 'captured' || now.status === 'processing') return now;
+          if (now.status === 'cancelled' || now.status === 'captured' || now.status === 'processing')
+            return now;
           // The key now replays a refusal from when the bank was still deciding.
           const idempotencyKey = randomUUID();
           return toPayment(
-            await call('cancel', (stripe) => stripe.paymentIntents.cancel(payment.ref, {}, { idempotencyKey })),
+            await call('cancel', (stripe) =>
+              stripe.paymentIntents.cancel(payment.ref, {}, { idempotencyKey }),
+            ),
             payment,
           );
         },

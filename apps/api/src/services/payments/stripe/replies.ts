@@ -21,9 +21,14 @@ function declineReason(error: Stripe.PaymentIntent.LastPaymentError): DeclineRea
   return error.decline_code === 'insufficient_funds' ? 'insufficient_funds' : 'declined';
 }
 
-export function toPayment(intent: Stripe.PaymentIntent, asked: { checkoutId: string; ref?: string }): Payment {
+export function toPayment(
+  intent: Stripe.PaymentIntent,
+  asked: { checkoutId: string; ref?: string },
+): Payment {
   insist(
-    isIntent(intent) && intent.metadata?.checkoutId === asked.checkoutId && intent.id === (asked.ref ?? intent.id),
+    isIntent(intent) &&
+      intent.metadata?.checkoutId === asked.checkoutId &&
+      intent.id === (asked.ref ?? intent.id),
     'payment',
   );
   const payment = { ref: intent.id, amountPence: intent.amount };
@@ -38,7 +43,7 @@ export function toPayment(intent: Stripe.PaymentIntent, asked: { checkoutId: str
     case 'requires_capture':
       return { ...payment, status: 'authorised' };
     case 'succeeded':
-      return { ...payment, status: 'captured', amountPence: intent.amount_received };
+      return { ...payment, status: 'captured' };
     case 'canceled':
       return { ...payment, status: 'cancelled' };
     default:

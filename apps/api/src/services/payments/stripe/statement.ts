@@ -33,7 +33,7 @@ export async function stripeStatement(call: CallStripe, refs: string[]): Promise
       if (isRefusal(error) && error.status === 404) continue;
       throw error;
     }
-    for (let after: string | undefined = ref; after && wanted.size > 0; ) {
+    for (let after: string | undefined = ref; after && wanted.size > 0;) {
       const page: Stripe.ApiList<Stripe.PaymentIntent> = await call('books', (stripe) =>
         stripe.paymentIntents.list({ starting_after: after, limit: 100, expand: ['data.latest_charge'] }),
       );
