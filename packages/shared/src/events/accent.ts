@@ -1,6 +1,7 @@
 import { palette } from '../core/tokens';
 
-const AA_CONTRAST = 4.5;
+/** WCAG AA asks for 4.5. The rest allows for how screens round a blended colour. */
+const SAFE_CONTRAST = 4.65;
 /** As `tint()` lays a hue over a surface. */
 const TINT_OPACITY = 0x21 / 0xff;
 
@@ -34,7 +35,7 @@ export function readableAccent(chosen: string | null): string {
   if (chosen === null) return palette.accent;
   for (let percent = 0; percent < 100; percent++) {
     const accent = mixColours(chosen, '#FFFFFF', percent / 100);
-    if (contrastBetween(accent, mixColours(palette.chip, accent, TINT_OPACITY)) >= AA_CONTRAST + 0.05)
+    if (contrastBetween(accent, mixColours(palette.chip, accent, TINT_OPACITY)) >= SAFE_CONTRAST)
       return accent;
   }
   return palette.headline;

@@ -1,3 +1,4 @@
 export * from './listing';
 export * from './staff';
 export * from './accent';
+export * from './night';

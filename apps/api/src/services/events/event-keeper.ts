@@ -4,6 +4,7 @@ import { nowInstant, type Arena } from '../arena';
 import { recordKeeper, type Save } from '../records/record-keeper';
 import { badField, conflict } from '../refusal';
 import { addDefaultSlots } from '../shop/slots';
+import { carryAlong } from './carry-along';
 
 function checkTimes({ doorsAt, startsAt, endsAt }: EventInput): void {
   if (doorsAt > startsAt) throw badField('doorsAt', 'Doors must open no later than the start.');
@@ -47,6 +48,9 @@ export const eventKeeper = recordKeeper<'events', EventInput, EventRecord>({
   async beforeSave(tx, save) {
     checkTimes(save.input);
     await checkVenue(tx, save);
+    const { actor, input, before } = save;
+    if (!before || before.startsAt === input.startsAt) return input;
+    return { ...input, movedFrom: await carryAlong(tx, actor, before.id, input) };
   },
   async afterSave(tx, { id, before }) {
     if (!before) await addDefaultSlots(tx, id);
