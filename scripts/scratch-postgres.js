@@ -24,7 +24,8 @@ export async function startScratchPostgres(binDir, { durable = false } = {}) {
   const dir = mkdtempSync(path.join(tmpdir(), 'arena-postgres-'));
   const owner = unprivileged();
   if (owner.uid) chownSync(dir, owner.uid, owner.gid);
-  const call = (program, ...args) => execFileSync(path.join(binDir, program), ['-D', 'data', ...args], { ...owner, cwd: dir, stdio: 'pipe' });
+  const call = (program, ...args) =>
+    execFileSync(path.join(binDir, program), ['-D', 'data', ...args], { ...owner, cwd: dir, stdio: 'pipe' });
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
   const control = (...args) => call('pg_ctl', '-w', '-l', 'log', '-o', options, ...args);

@@ -25,7 +25,9 @@ async function testOnServer() {
 function exportForPhones() {
   const output = mkdtempSync(path.join(tmpdir(), 'arena-export-'));
   try {
-    run(`expo export --platform ios --platform android --no-bytecode --output-dir "${output}"`, { cwd: 'apps/mobile' });
+    run(`expo export --platform ios --platform android --no-bytecode --output-dir "${output}"`, {
+      cwd: 'apps/mobile',
+    });
   } finally {
     rmSync(output, { recursive: true, force: true });
   }
@@ -35,7 +37,10 @@ const suites = [
   ['lint', () => run('npm run -s lint')],
   ['types', () => run('npm run -s typecheck')],
   ['build', () => run('node scripts/build.js')],
-  ['rules, and the API on the embedded database', () => run('vitest run', { env: { TEST_DATABASE_URL: '' } })],
+  [
+    'rules, and the API on the embedded database',
+    () => run('vitest run', { env: { TEST_DATABASE_URL: '' } }),
+  ],
   ['the API on a PostgreSQL server', testOnServer, needsPostgres],
   ['screens on iOS and Android presets', () => run('jest', { cwd: 'apps/mobile' })],
   ['iOS and Android bundles', exportForPhones],
@@ -62,5 +67,7 @@ for (const [name, runSuite, missing] of suites) {
   counts[outcome]++;
   summary.push(`${outcome.padEnd(9)} ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
 }
-console.log(`\n${summary.join('\n')}\nsuites: ${counts.passed} passed, ${counts.failed} failed, ${counts.skipped} skipped`);
+console.log(
+  `\n${summary.join('\n')}\nsuites: ${counts.passed} passed, ${counts.failed} failed, ${counts.skipped} skipped`,
+);
 process.exitCode = counts.failed > 0 ? 1 : 0;

@@ -13,7 +13,15 @@ import { addVerifyDraw } from './commands/verify-draw';
 const program = new Command('arena').description(
   "The arena's server and its tools. Settings come from the environment.",
 );
-for (const addCommand of [addDemo, addServe, addCreateEditor, addImportMenu, addCheckBooks, addVerifyDraw, addBackup])
+for (const addCommand of [
+  addDemo,
+  addServe,
+  addCreateEditor,
+  addImportMenu,
+  addCheckBooks,
+  addVerifyDraw,
+  addBackup,
+])
   addCommand(program);
 
 try {

@@ -17,7 +17,8 @@ export async function openDatabase(settings: Settings): Promise<Db> {
   });
 }
 
-const migratorFor = (db: Db): Migrator => new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+const migratorFor = (db: Db): Migrator =>
+  new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
 
 /** Brings the schema up to date, or as far as the migration named. */
 export async function migrate(db: Db, upTo?: string): Promise<void> {

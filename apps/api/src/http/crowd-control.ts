@@ -18,10 +18,13 @@ function limitAccounts(clock: Clock): (request: FastifyRequest) => Refusal | und
     if (!actor) return;
     const now = clock.now();
     let minute = minutes.get(actor.id);
-    if (!minute || Math.abs(now - minute.from) >= MINUTE_MS) minutes.set(actor.id, (minute = { from: now, requests: 0 }));
+    if (!minute || Math.abs(now - minute.from) >= MINUTE_MS)
+      minutes.set(actor.id, (minute = { from: now, requests: 0 }));
     if (++minute.requests <= REQUESTS_PER_MINUTE[actor.role]) return;
     const retryAfterSeconds = Math.ceil((minute.from + MINUTE_MS - now) / 1000);
-    return new Refusal(429, 'too_many_requests', 'That was too many requests. Wait a minute.', { details: { retryAfterSeconds } });
+    return new Refusal(429, 'too_many_requests', 'That was too many requests. Wait a minute.', {
+      details: { retryAfterSeconds },
+    });
   };
 }
 
@@ -37,11 +40,16 @@ export function controlCrowd(app: FastifyInstance, clock: Clock): void {
   app.addHook('preHandler', (request, _reply, next) => {
     const { config, url = '' } = request.routeOptions;
     const refusal = overLimit(request);
-    if (refusal || config.urgent || (config.endpoint && (request.query as { seen?: string }).seen)) return next(refusal);
+    if (refusal || config.urgent || (config.endpoint && (request.query as { seen?: string }).seen))
+      return next(refusal);
     const kind = config.endpoint ? 'api' : url;
     const count = atWork.get(kind) ?? 0;
     if (count >= MOST_AT_WORK) {
-      return next(new Refusal(503, 'busy', 'The arena is very busy. Try again in a moment.', { details: { retryAfterSeconds: BUSY_RETRY_SECONDS } }));
+      return next(
+        new Refusal(503, 'busy', 'The arena is very busy. Try again in a moment.', {
+          details: { retryAfterSeconds: BUSY_RETRY_SECONDS },
+        }),
+      );
     }
     atWork.set(kind, count + 1);
     admitted.set(request, kind);

@@ -33,8 +33,12 @@ export function serveMetrics(app: FastifyInstance, arena: Arena): void {
     durations.observe({ method, route: routeOptions.url ?? 'unknown', status }, elapsedTime / 1000);
     next();
   });
-  app.get('/metrics', { config: { access: 'public', urgent: true }, schema: { hide: true } }, async (request, reply) => {
-    if (!sameSecret(request.headers.authorization ?? '', `Bearer ${token}`)) throw notFound('address');
-    return reply.type(registry.contentType).send(await registry.metrics());
-  });
+  app.get(
+    '/metrics',
+    { config: { access: 'public', urgent: true }, schema: { hide: true } },
+    async (request, reply) => {
+      if (!sameSecret(request.headers.authorization ?? '', `Bearer ${token}`)) throw notFound('address');
+      return reply.type(registry.contentType).send(await registry.metrics());
+    },
+  );
 }

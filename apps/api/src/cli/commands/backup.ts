@@ -18,6 +18,14 @@ const action =
   };
 
 export function addBackup(program: Command): void {
-  program.command('backup <file>').description('write the database and media to a new .tar.gz file').addOption(demoOption()).action(action(backUp, 'saved to'));
-  program.command('restore <file>').description('fill an empty database and media folder from a backup').addOption(demoOption()).action(action(restore, 'restored from'));
+  program
+    .command('backup <file>')
+    .description('write the database and media to a new .tar.gz file')
+    .addOption(demoOption())
+    .action(action(backUp, 'saved to'));
+  program
+    .command('restore <file>')
+    .description('fill an empty database and media folder from a backup')
+    .addOption(demoOption())
+    .action(action(restore, 'restored from'));
 }

@@ -18,10 +18,14 @@ export type Manifest = z.output<typeof manifestSchema>;
 
 export const ROWS_PER_TRIP = 2000;
 
-export const tableFile = (folder: string, table: string): string => path.join(folder, 'tables', `${table}.jsonl`);
+export const tableFile = (folder: string, table: string): string =>
+  path.join(folder, 'tables', `${table}.jsonl`);
 
 /** Lends a private folder on the data folder's disk, which has room for the data and can rename into place. */
-export async function withStagingFolder<T>(settings: Settings, work: (folder: string) => Promise<T>): Promise<T> {
+export async function withStagingFolder<T>(
+  settings: Settings,
+  work: (folder: string) => Promise<T>,
+): Promise<T> {
   await mkdir(settings.ARENA_DATA_DIR, { recursive: true });
   const folder = await mkdtemp(path.join(settings.ARENA_DATA_DIR, 'staging-'));
   try {

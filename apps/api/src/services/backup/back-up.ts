@@ -11,10 +11,14 @@ import { MANIFEST, ROWS_PER_TRIP, tableFile, withStagingFolder, type Manifest } 
 
 async function writeTable(snapshot: Db, table: string, file: string): Promise<number> {
   let count = 0;
-  await sql`declare dump no scroll cursor for select to_jsonb(t)::text as line from ${sql.id(table)} t`.execute(snapshot);
+  await sql`declare dump no scroll cursor for select to_jsonb(t)::text as line from ${sql.id(table)} t`.execute(
+    snapshot,
+  );
   await pipeline(async function* () {
     for (;;) {
-      const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_TRIP)} from dump`.execute(snapshot);
+      const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_TRIP)} from dump`.execute(
+        snapshot,
+      );
       if (rows.length === 0) return;
       count += rows.length;
       yield rows.map(({ line }) => `${line}\n`).join('');
@@ -30,7 +34,10 @@ async function copyMedia(from: string, to: string): Promise<void> {
   for (const entry of existsSync(from) ? await readdir(from, { withFileTypes: true }) : []) {
     const [source, target] = [path.join(from, entry.name), path.join(to, entry.name)];
     if (entry.isDirectory() && entry.name !== 'incoming') await copyMedia(source, target);
-    if (entry.isFile()) await copyFile(source, target).catch((error: unknown) => (existsSync(source) ? Promise.reject(error) : null));
+    if (entry.isFile())
+      await copyFile(source, target).catch((error: unknown) =>
+        existsSync(source) ? Promise.reject(error) : null,
+      );
   }
 }
 
@@ -39,7 +46,8 @@ export async function backUp(db: Db, settings: Settings, file: string): Promise<
   if (existsSync(file)) throw new SetupProblem(`${file} already exists. Choose another name.`);
   if (!existsSync(path.dirname(file))) throw new SetupProblem(`There is no folder ${path.dirname(file)}.`);
   const migration = await latestAppliedMigration(db);
-  if (!migration) throw new SetupProblem('There is nothing to back up. Check DATABASE_URL and ARENA_DATA_DIR.');
+  if (!migration)
+    throw new SetupProblem('There is nothing to back up. Check DATABASE_URL and ARENA_DATA_DIR.');
   return withStagingFolder(settings, async (folder) => {
     const manifest: Manifest = { format: 1, migration, rows: {} };
     await mkdir(path.join(folder, 'tables'));
@@ -47,7 +55,8 @@ export async function backUp(db: Db, settings: Settings, file: string): Promise<
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute(async (snapshot) => {
-        for (const { name } of await listTables(snapshot)) manifest.rows[name] = await writeTable(snapshot, name, tableFile(folder, name));
+        for (const { name } of await listTables(snapshot))
+          manifest.rows[name] = await writeTable(snapshot, name, tableFile(folder, name));
       });
     await writeFile(path.join(folder, MANIFEST), JSON.stringify(manifest));
     await copyMedia(path.join(settings.ARENA_DATA_DIR, 'media'), path.join(folder, 'media'));
