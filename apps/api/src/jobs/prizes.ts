@@ -1,3 +1,9 @@
+import { runDueDraws } from '../services/prizes/run-draw';
+import { submitAbandonedAttempts } from '../services/quiz/attempts';
+import { quizQualifiers } from '../services/quiz/results';
 import type { Sweep } from './sweep';
 
-export const prizesSweeps: Sweep[] = [];
+export const prizesSweeps: Sweep[] = [
+  { name: 'submit abandoned quiz attempts', everyMs: 5000, run: submitAbandonedAttempts },
+  { name: 'run draws', everyMs: 1000, run: (arena) => runDueDraws(arena, { quiz: quizQualifiers }) },
+];
