@@ -9,6 +9,7 @@ import { media } from './007-media';
 import { content } from './008-content';
 import { prizes } from './009-prizes';
 import { quiz } from './010-quiz';
+import { manager } from './011-manager';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '001-venues': venues,
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '008-content': content,
   '009-prizes': prizes,
   '010-quiz': quiz,
+  '011-manager': manager,
 };

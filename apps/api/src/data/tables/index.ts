@@ -1,5 +1,6 @@
 import type { ContentTables } from './content';
 import type { LaneTables } from './lane';
+import type { ManagerTables } from './manager';
 import type { MediaTables } from './media';
 import type { OrderTables } from './orders';
 import type { PeopleTables } from './people';
@@ -17,6 +18,7 @@ export interface Tables
     OrderTables,
     SignInTables,
     LaneTables,
+    ManagerTables,
     MediaTables,
     ContentTables,
     PrizesTables,

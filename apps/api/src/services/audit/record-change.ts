@@ -1,6 +1,5 @@
+import type { AuditAction } from '@arena/shared';
 import { nowInstant, type Arena } from '../arena';
-
-export type AuditAction = 'price' | 'role' | 'credit' | 'refund' | 'event' | 'prize' | 'moderation';
 
 export interface Change {
   /** Null for the command line and the server's own sweeps. */
