@@ -27,7 +27,9 @@ import { keepMoney } from '../services/reports/uncollected';
 export function managerRoutes({ arena, app, serve }: Edge): void {
   serve(personRecords.list, ({ query }) => personKeeper.list(arena, query));
   serve(personRecords.read, ({ params }) => personKeeper.read(arena, params.id));
-  serve(personRecords.update, ({ actor, params, body }) => personKeeper.update(arena, actor, params.id, body));
+  serve(personRecords.update, ({ actor, params, body }) =>
+    personKeeper.update(arena, actor, params.id, body),
+  );
   serve(changeCredit, ({ actor, params, body }) => changeBalance(arena, actor, params.id, body));
   serve(listLedgerEntries, ({ query }) => ledgerEntries(arena, query));
   serve(listAuditEntries, ({ query }) => auditLog(arena, query));

@@ -25,6 +25,7 @@ export const auditEntrySchema = z.object({
   subjectId: uuid,
   /** Set when the subject is a person who still has an account. */
   personName: z.string().nullable(),
+  isOrder: z.boolean(),
   at: z.string(),
 });
 export type AuditEntry = z.output<typeof auditEntrySchema>;

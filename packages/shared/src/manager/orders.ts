@@ -33,7 +33,8 @@ export type OrderRow = z.output<typeof orderRowSchema>;
 export const findOrders = endpoint({
   method: 'GET',
   path: '/api/staff/orders',
-  summary: 'Find orders, newest first. `q` is an order code, a collection code, or the start of an email address',
+  summary:
+    'Find orders, newest first. `q` is an order code, a collection code, or the start of an email address',
   access: 'editor',
   query: listQuery.pick({ page: true, perPage: true, q: true }).extend({
     eventId: uuid.optional(),

@@ -7,7 +7,11 @@ import { pageOf, staffRecords } from '../core/records';
 import { creditKindSchema } from '../orders/order';
 import { logQuery } from './lists';
 
-export const ROLE_NAMES: Record<Role, string> = { visitor: 'Fan', lane_staff: 'Lane staff', editor: 'Editor' };
+export const ROLE_NAMES: Record<Role, string> = {
+  visitor: 'Fan',
+  lane_staff: 'Lane staff',
+  editor: 'Editor',
+};
 
 const { name, input, record, list, read, update } = staffRecords('people', {
   fields: {

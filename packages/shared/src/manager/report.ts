@@ -35,7 +35,9 @@ export const eventReportSchema = z.object({
   startsAt: venueTime,
   total: salesSchema,
   byOutlet: z.array(salesSchema.extend({ outletName: z.string() })),
-  byItem: z.array(salesSchema.extend({ outletName: z.string(), itemName: z.string(), vatPercent: z.number() })),
+  byItem: z.array(
+    salesSchema.extend({ outletName: z.string(), itemName: z.string(), vatPercent: z.number() }),
+  ),
   byVatRate: z.array(salesSchema.extend({ vatPercent: z.number(), vatPence: z.int() })),
   payments: paymentTotalsSchema,
   /** Sales less payments. Both are 0 when the report agrees. */
@@ -46,7 +48,8 @@ export type EventReport = z.output<typeof eventReportSchema>;
 export const getEventReport = endpoint({
   method: 'GET',
   path: '/api/staff/events/:eventId/report',
-  summary: "An event's sales by outlet, item and VAT rate, set against its payments. Add `.csv` for a spreadsheet",
+  summary:
+    "An event's sales by outlet, item and VAT rate, set against its payments. Add `.csv` for a spreadsheet",
   access: 'editor',
   params: byEvent,
   response: eventReportSchema,

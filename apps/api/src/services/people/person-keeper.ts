@@ -29,7 +29,8 @@ async function assignLanes(tx: Arena, userId: string, outletIds: string[]): Prom
     insert into lane_assignments (user_id, outlet_id)
     select ${userId}::uuid, id from outlets where id = any(${outletIds}::uuid[]) and not retired
     returning outlet_id`.execute(tx.db);
-  if (rows.length < new Set(outletIds).size) throw badField('outletIds', 'One of those lanes no longer exists.');
+  if (rows.length < new Set(outletIds).size)
+    throw badField('outletIds', 'One of those lanes no longer exists.');
 }
 
 const describeAccess = ({ role, outletNames }: PersonRecord): string =>

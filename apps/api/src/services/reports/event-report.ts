@@ -82,9 +82,12 @@ export function readEventReport(arena: Arena, eventId: string): Promise<EventRep
       eventTitle: event.title,
       startsAt: inZone(event.startsAt, event.timeZone),
       total,
-      byOutlet: groupBy(items, 'outletId').map((group) => ({ ...addUp(group), outletName: group[0]!.outletName })).sort((a, b) => b.netPence - a.netPence),
+      byOutlet: groupBy(items, 'outletId')
+        .map((group) => ({ ...addUp(group), outletName: group[0]!.outletName }))
+        .sort((a, b) => b.netPence - a.netPence),
       byItem: items.map((item) => ({ ...item, itemName: showItemName(item) })),
-      byVatRate: groupBy(items, 'vatPercent').map(rateTotal)
+      byVatRate: groupBy(items, 'vatPercent')
+        .map(rateTotal)
         .sort((a, b) => b.vatPercent - a.vatPercent),
       payments,
       difference: {

@@ -6,11 +6,12 @@ import { found } from '../refusal';
 import { awaitsDecision } from './uncollected';
 
 async function readTimeline(arena: Arena, orderId: string, zone: string): Promise<TimelineEntry[]> {
-  // At the same moment, a refund comes before the state that it led to.
+  // At the same moment, a refund comes before the state that it led to, and carries the reason for both.
   const { rows } = await sql<TimelineEntry>`
     select entry.at, entry.what, entry.note, entry.refund, u.display_name as actor_name
     from (
-      select at, case when state = 'refunded' then 2 else 0 end as rank, seq, state as what, actor_id, note, null::json as refund
+      select at, case when state = 'refunded' then 2 else 0 end as rank, seq, state as what, actor_id,
+        case when state = 'refunded' then '' else note end as note, null::json as refund
       from order_steps where order_id = ${orderId}
       union all
       select created_at, 1, 0, 'refund', actor_id, reason, json_build_object(

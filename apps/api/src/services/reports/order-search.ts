@@ -1,4 +1,11 @@
-import { inZone, MOST_ORDERS_LISTED, tidyCode, type findOrders, type ParsedInput, type Reply } from '@arena/shared';
+import {
+  inZone,
+  MOST_ORDERS_LISTED,
+  tidyCode,
+  type findOrders,
+  type ParsedInput,
+  type Reply,
+} from '@arena/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Arena } from '../arena';
 import { containing } from '../records/record-keeper';
@@ -45,7 +52,12 @@ export async function searchOrders(arena: Arena, search: Search): Promise<Reply<
     .innerJoin('outlets as outlet', 'outlet.id', 'o.outletId')
     .leftJoin('users as u', 'u.id', 'o.userId')
     .select(['o.id', 'o.orderCode', 'o.state', 'o.subtotalPence', 'o.createdAt', 'o.userId', 'v.timeZone'])
-    .select(['e.title as eventTitle', 'outlet.name as outletName', 'u.displayName as buyerName', 'u.email as buyerEmail'])
+    .select([
+      'e.title as eventTitle',
+      'outlet.name as outletName',
+      'u.displayName as buyerName',
+      'u.email as buyerEmail',
+    ])
     .select(sql<number>`o.refunded_card_pence + o.refunded_credit_pence`.as('refundedPence'))
     .orderBy('page.seq', 'desc')
     .execute();

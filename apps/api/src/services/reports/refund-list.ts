@@ -17,7 +17,11 @@ export const { list: refundList } = recordKeeper<'refunds', object, RefundRow>({
       .leftJoin('users as actor', 'actor.id', 'r.actorId')
       .selectAll('r')
       .select(['o.orderCode', 'c.paymentRef', 'c.userId', 'e.title as eventTitle', 'v.timeZone'])
-      .select(['buyer.displayName as buyerName', 'buyer.email as buyerEmail', 'actor.displayName as actorName'])
+      .select([
+        'buyer.displayName as buyerName',
+        'buyer.email as buyerEmail',
+        'actor.displayName as actorName',
+      ])
       .select([
         sql<boolean>`r.state <> 'succeeded'`.as('unsettled'),
         sql<boolean>`r.order_id is null`.as('withoutOrder'),

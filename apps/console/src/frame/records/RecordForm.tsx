@@ -2,13 +2,14 @@ import { Box, Button } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RecordContextProvider, useGetRecordRepresentation, useNotify, type RaRecord } from 'react-admin';
-import { Link, Navigate, useParams, useSearchParams } from 'react-router-dom';
+import { Link, Navigate, useParams } from 'react-router-dom';
 import { CallForm } from '../forms/CallForm';
 import { ConfirmButton } from '../parts/ConfirmButton';
 import { Loaded } from '../parts/Loaded';
 import { Page } from '../parts/Page';
 import { queryClient, refreshScreen } from '../server/client';
 import { dataProvider } from '../server/data-provider';
+import { useWayBack } from './links';
 import { capitalised, useConsoleResource } from './use-resource';
 
 interface RecordFormProps {
@@ -26,13 +27,6 @@ interface RecordFormProps {
   actions?: ReactNode;
   /** Places the form among other things, such as tabs or a preview. */
   around?(form: ReactElement, record: RaRecord): ReactNode;
-}
-
-function useWayBack(): { to: string; label: string } {
-  const { name, plural, list } = useConsoleResource();
-  const listPath = list ? `/${name}` : '/';
-  const to = useSearchParams()[0].get('back') ?? listPath;
-  return { to, label: list && to.split('?')[0] === listPath ? capitalised(plural) : 'Back' };
 }
 
 function Fields({ record, ...props }: RecordFormProps & { record?: RaRecord }): ReactElement {

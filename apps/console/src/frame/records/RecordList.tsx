@@ -43,6 +43,10 @@ interface ListProps extends RowsProps {
   filterDefaultValues?: object;
   sort?: SortPayload;
   perPage?: number;
+  /** For a live list. */
+  everyMs?: number;
+  /** Keeps its search apart from another page's that lists the same resource. */
+  storeKey?: string;
   /** Beside the Add button. */
   actions?: ReactNode;
   /** What a new record starts with, or false for no Add button. The default is the filters in force. */
@@ -153,6 +157,7 @@ const listSettings = ({
   filterDefaultValues,
   sort = SERVER_ORDER,
   perPage = 25,
+  everyMs,
 }: ListProps): object => ({
   filter,
   filterDefaultValues,
@@ -160,14 +165,14 @@ const listSettings = ({
   perPage,
   debounce: 250,
   // `Loaded` shows the failure in place.
-  queryOptions: { onError: () => undefined },
+  queryOptions: { onError: () => undefined, refetchInterval: everyMs },
 });
 
 /** A resource's list page. */
 export function RecordList(props: ListProps): ReactElement {
   const { plural } = useConsoleResource();
   return (
-    <ListBase {...listSettings(props)}>
+    <ListBase storeKey={props.storeKey} {...listSettings(props)}>
       <Page
         title={props.title ?? capitalised(plural)}
         subtitle={props.hint}

@@ -1,0 +1,42 @@
+import { ROLE_NAMES, showPounds, type PersonRecord, type Role, type Tone } from '@arena/shared';
+import type { ReactElement } from 'react';
+import { DataTable, SelectInput } from 'react-admin';
+import { choicesFrom, RecordList, Tag } from '../../frame';
+
+const ROLE_TONES: Record<Role, Tone> = { visitor: 'meta', lane_staff: 'info', editor: 'staff' };
+
+const showLanes = ({ role, outletNames }: PersonRecord): ReactElement | string =>
+  role === 'lane_staff' && outletNames.length === 0 ? (
+    <Tag tone="waiting">No lane yet</Tag>
+  ) : (
+    outletNames.join(', ')
+  );
+
+const Column = DataTable.Col<PersonRecord>;
+
+export function PersonList(): ReactElement {
+  return (
+    <RecordList
+      hint="To add staff, ask them to make an account in the app, then find them here and change their role."
+      search="Name or email"
+      filters={[
+        <SelectInput key="role" source="role" label="Role" choices={choicesFrom(ROLE_NAMES)} alwaysOn />,
+      ]}
+    >
+      <Column
+        source="displayName"
+        label="Name"
+        render={({ displayName }) => <strong>{displayName}</strong>}
+      />
+      <Column source="email" sx={{ overflowWrap: 'anywhere' }} />
+      <Column source="role" render={({ role }) => <Tag tone={ROLE_TONES[role]}>{ROLE_NAMES[role]}</Tag>} />
+      <Column label="Lanes" render={showLanes} />
+      <Column
+        source="creditPence"
+        label="Credit"
+        align="right"
+        render={({ creditPence }) => showPounds(creditPence)}
+      />
+    </RecordList>
+  );
+}
