@@ -88,9 +88,11 @@ export const slotRecords = staffRecords('slots', {
     outletName: z.string(),
     eventTitle: z.string(),
     timeZone: z.string(),
+    /** Whether its event has. */
+    ended: z.boolean(),
     retired: z.boolean(),
   },
-  filters: { eventId: uuid, outletId: uuid },
+  filters: { eventId: uuid, outletId: uuid, ended: z.stringbool() },
 });
 
 export type VenueInput = z.output<typeof venueRecords.input>;

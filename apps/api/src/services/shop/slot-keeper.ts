@@ -1,5 +1,5 @@
 import { HOUR_MS, shiftInstant, type SlotInput, type SlotRecord } from '@arena/shared';
-import type { Arena } from '../arena';
+import { nowInstant, type Arena } from '../arena';
 import { recordKeeper } from '../records/record-keeper';
 import { badField } from '../refusal';
 import { topics } from '../watching';
@@ -40,14 +40,15 @@ export function announceTimetable(tx: Arena, eventId: string, outletIds: string[
 export const slotKeeper = recordKeeper<'slots', SlotInput, SlotRecord>({
   table: 'slots',
   noun: 'slot',
-  select: ({ db }) =>
-    db
+  select: (arena) =>
+    arena.db
       .selectFrom('slots as s')
       .innerJoin('outlets as o', 'o.id', 's.outletId')
       .innerJoin('events as e', 'e.id', 's.eventId')
       .innerJoin('venues as v', 'v.id', 'e.venueId')
       .selectAll('s')
-      .select(['o.name as outletName', 'e.title as eventTitle', 'v.timeZone']),
+      .select(['o.name as outletName', 'e.title as eventTitle', 'v.timeZone'])
+      .select((eb) => eb('e.endsAt', '<=', nowInstant(arena)).$castTo<boolean>().as('ended')),
   search: ['name', 'outletName', 'eventTitle'],
   sort: ['startsAt', 'name', 'outletName', 'eventTitle', 'capacity', 'taken'],
   retires: true,

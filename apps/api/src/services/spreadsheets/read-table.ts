@@ -24,8 +24,17 @@ export const unreadableFile = (message: string): Refusal => new Refusal(400, 'un
 /** A heading without its case, spacing and punctuation: "Item_Name " is "itemname". */
 export const headingKey = (heading: string): string => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
+/** Text without the differences that nobody can see. */
+export const plainText = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .trim();
+
 function tidy(cell: string): string {
-  const value = cell.normalize('NFC').replaceAll('\u00A0', ' ').trim();
+  const value = plainText(cell);
   return value.startsWith("'") && NEEDS_GUARD.test(value) ? value.slice(1) : value;
 }
 
