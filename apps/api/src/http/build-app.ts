@@ -18,6 +18,7 @@ import type { Arena } from '../services/arena';
 import { notFound } from '../services/refusal';
 import { controlCrowd } from './crowd-control';
 import { createEdge } from './edge';
+import { replyEncoder } from './encode-reply';
 import { sendError } from './errors';
 import { serveFrontEnds } from './front-ends';
 import { serveMetrics } from './metrics';
@@ -69,12 +70,7 @@ export async function buildApp(arena: Arena): Promise<FastifyInstance> {
     frameworkErrors: (error, request, reply) => void sendError(error, request, reply.headers(stamp())),
   });
   app.setValidatorCompiler(validatorCompiler);
-  // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => replyEncoder(schema));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
   app.addHook('onRequest', (_request, reply, next) => {

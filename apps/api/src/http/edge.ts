@@ -15,6 +15,7 @@ import type { z } from 'zod';
 import type { SignedIn } from '../services/accounts/sessions';
 import type { Arena } from '../services/arena';
 import type { RecordKeeper } from '../services/records/record-keeper';
+import { replyEncoder } from './encode-reply';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -68,7 +69,7 @@ function sendShared(
 ): FastifyReply {
   let packed = packedValues.get(value);
   if (!packed) {
-    const plain = Buffer.from(JSON.stringify(schema.parse(value)));
+    const plain = Buffer.from(replyEncoder(schema)(value));
     packed = {
       plain,
       gzipped: gzipSync(plain),
