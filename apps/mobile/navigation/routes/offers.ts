@@ -1,6 +1,7 @@
+import { ExclusiveScreen } from '../../screens/content/ExclusiveScreen';
+import { OfferScreen } from '../../screens/offers/OfferScreen';
+import { VenueOffersScreen } from '../../screens/offers/VenueOffersScreen';
 import type { Routes } from '../types';
-
-const Blank = (): null => null;
 
 export type OffersParams = {
   Offer: { offerId: string };
@@ -9,7 +10,7 @@ export type OffersParams = {
 };
 
 export const offersRoutes: Routes<OffersParams> = {
-  Offer: { component: Blank, path: 'offers/:offerId', options: { title: 'Offer' } },
-  VenueOffers: { component: Blank, path: 'offers', options: { title: 'Offers' } },
-  Exclusive: { component: Blank, path: 'exclusive/:contentId', options: { title: 'Exclusive' } },
+  Offer: { component: OfferScreen, path: 'offers/:offerId', options: { title: 'Offer' } },
+  VenueOffers: { component: VenueOffersScreen, path: 'offers', options: { title: 'Venue offers' } },
+  Exclusive: { component: ExclusiveScreen, path: 'exclusive/:contentId', options: { title: 'Exclusive' } },
 };
