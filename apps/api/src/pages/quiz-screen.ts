@@ -1,14 +1,12 @@
 import {
   entryWindow,
   palette,
-  showClock,
-  showDayAndClock,
-  isSameVenueDay,
+  showClockOrDay,
+  showEntryWindow,
   showSeconds,
   tint,
   type Quiz,
   type QuizLeaderboard,
-  type VenueTime,
 } from '@arena/shared';
 import QRCode from 'qrcode';
 import { html, type Html } from './html';
@@ -47,13 +45,11 @@ setInterval(async () => {
 }, 3000);`;
 
 function timing(quiz: Quiz, nowMs: number): string {
-  const at = (time: VenueTime): string =>
-    isSameVenueDay(time, nowMs) ? showClock(time) : showDayAndClock(time);
-  const window = entryWindow(quiz, nowMs);
-  if (window === 'upcoming') return `Opens ${at(quiz.opensAt)}`;
-  if (window === 'open') return `Closes ${at(quiz.closesAt)}`;
+  if (entryWindow(quiz, nowMs) !== 'closed') return showEntryWindow(quiz, nowMs);
   if (!quiz.draw) return 'Final standings';
-  return quiz.draw.outcome ? 'The draw has run: check the app' : `Prize draw ${at(quiz.draw.drawsAt)}`;
+  return quiz.draw.outcome
+    ? 'The draw has run: check the app'
+    : `Prize draw ${showClockOrDay(quiz.draw.drawsAt, nowMs)}`;
 }
 
 function rows({ top, outOf }: QuizLeaderboard): Html {

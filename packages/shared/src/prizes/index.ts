@@ -1,3 +1,4 @@
 export * from './draw';
 export * from './prize';
 export * from './wins';
+export * from './window';

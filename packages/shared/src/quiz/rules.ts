@@ -22,14 +22,10 @@ export const QUIZ_TIMING = {
 /** The fewest right answers that reach a pass mark, which is a percentage. */
 export const scoreToPass = (passMark: number, outOf: number): number => Math.ceil((passMark * outOf) / 100);
 
-export type EntryWindow = 'upcoming' | 'open' | 'closed';
-
-export function entryWindow(times: { opensAt: string; closesAt: string }, nowMs: number): EntryWindow {
-  if (nowMs >= Date.parse(times.closesAt)) return 'closed';
-  return nowMs < Date.parse(times.opensAt) ? 'upcoming' : 'open';
-}
-
 /** 12.4 s */
 export const showSeconds = (ms: number): string => `${(ms / 1000).toFixed(1)} s`;
 
 export const optionLetter = (index: number): string => String.fromCharCode(65 + index);
+
+/** Each place among the options has its own hue, far from the green and red of right and wrong. */
+export const OPTION_HUES = ['#F778BA', '#58A6FF', '#F2C14E', '#00D9C0', '#BC8CFF', '#FFA657'] as const;
