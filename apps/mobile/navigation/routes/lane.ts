@@ -1,11 +1,13 @@
+import { LaneScreen } from '../../screens/lane/LaneScreen';
+import { SoldOutScreen } from '../../screens/lane/SoldOutScreen';
 import type { Routes } from '../types';
-
-const Blank = (): null => null;
 
 export type LaneParams = {
   Lane: undefined;
+  SoldOut: undefined;
 };
 
 export const laneRoutes: Routes<LaneParams> = {
-  Lane: { component: Blank, path: 'lane', options: { title: 'Lane' } },
+  Lane: { component: LaneScreen, path: 'lane', options: { title: 'Lane' } },
+  SoldOut: { component: SoldOutScreen, path: 'lane/sold-out', options: { title: 'Sold out' } },
 };

@@ -33,7 +33,7 @@ const GOAL: Record<'start' | 'ready' | 'collect', OrderState> = {
 };
 
 /** What an order will look like once the server has an action that is waiting to be sent. */
-export function afterAction(order: LaneOrder, action: LaneAction, staffName: string): LaneOrder {
+export function afterAction(order: LaneOrder, action: LaneAction, staffName: string | null): LaneOrder {
   const markedAt = atSameOffset(order.paidAt, Date.parse(action.offlineAt ?? order.markedAt));
   if (action.kind === 'undo') {
     if (order.state !== action.from) return order;

@@ -8,6 +8,8 @@ import { byLane, LANE_PATH } from './lanes';
 
 export const laneOrderSchema = z.object({
   id: uuid,
+  /** Rises with each checkout. */
+  seq: z.int(),
   orderCode: z.string(),
   collectionCode: z.string(),
   slotId: uuid,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../core/limits';
+import { HOUR_MS, MINUTE_MS } from '../core/limits';
 import { sumOf } from '../core/money';
 import { showClock } from '../core/time';
 import { LIVE_STATES, ORDER_UNDO } from '../orders/states';
@@ -9,6 +9,9 @@ export const UNDO_MS = 2 * MINUTE_MS;
 
 /** How long a collected or refunded order stays in the queue that devices hold. */
 export const FINISHED_KEPT_MS = 10 * MINUTE_MS;
+
+/** Long enough for the last collections, and for tidying up. */
+export const LANE_OPEN_AFTER_END_MS = 6 * HOUR_MS;
 
 export const awaitsCollection = (order: LaneOrder): boolean => LIVE_STATES.includes(order.state);
 
@@ -35,4 +38,26 @@ export function whyNotCollectable({ state, markedAt, collectedBy }: LaneOrder): 
   if (state === 'refunded') return `Refunded at ${showClock(markedAt)}. Do not hand it over.`;
   if (state !== 'collected') return null;
   return `Already collected at ${showClock(markedAt)}${collectedBy ? `, handed over by ${collectedBy}` : ''}.`;
+}
+
+export const matchesCode = (order: LaneOrder, tidied: string): boolean =>
+  order.collectionCode.startsWith(tidied) || order.orderCode.startsWith(tidied);
+
+/** In the order of the slots. Any order whose slot is too new to be known comes last. */
+export function groupBySlot(
+  orders: readonly LaneOrder[],
+  slots: readonly LaneSlot[],
+): { slot: LaneSlot | undefined; orders: LaneOrder[] }[] {
+  const known = new Map(slots.map((slot) => [slot.id, slot]));
+  return [...slots, undefined]
+    .map((slot) => ({ slot, orders: orders.filter(({ slotId }) => known.get(slotId) === slot) }))
+    .filter((group) => group.orders.length > 0);
+}
+
+/** How many of each item are still to be made, most first. */
+export function totalsToMake(orders: readonly LaneOrder[]): { name: string; qty: number }[] {
+  const totals = new Map<string, number>();
+  for (const { name, qty } of orders.filter(awaitsMaking).flatMap((order) => order.lines))
+    if (qty > 0) totals.set(name, (totals.get(name) ?? 0) + qty);
+  return [...totals].map(([name, qty]) => ({ name, qty })).sort((a, b) => b.qty - a.qty);
 }

@@ -4,7 +4,6 @@ import type { Arena } from '../arena';
 import type { Lane } from './lanes';
 
 type Row = Omit<LaneOrder, 'lines'> & {
-  seq: number;
   lines: (LaneOrder['lines'][number] & { option: string })[];
 };
 
@@ -29,11 +28,7 @@ const selectOrders = statement<Row>(`
   from orders o where o.id = any($1::uuid[]) order by o.seq`);
 
 /** Orders as a lane sees them: no prices, and nothing about the fan. The caller has checked whose they are. */
-export async function readLaneOrders(
-  arena: Arena,
-  { timeZone }: Lane,
-  ids: string[],
-): Promise<(LaneOrder & { seq: number })[]> {
+export async function readLaneOrders(arena: Arena, { timeZone }: Lane, ids: string[]): Promise<LaneOrder[]> {
   return (await selectOrders(arena.db, ids)).map((row) => ({
     ...row,
     paidAt: inZone(row.paidAt, timeZone),

@@ -1,12 +1,10 @@
-import { HOUR_MS, inZone, toInstant, type LaneEvent, type LaneRef } from '@arena/shared';
+import { inZone, LANE_OPEN_AFTER_END_MS, toInstant, type LaneEvent, type LaneRef } from '@arena/shared';
 import { statement } from '../../data/statement';
 import { checkWorksAt } from '../accounts/access';
 import type { Actor } from '../accounts/sessions';
 import type { Arena } from '../arena';
 import { found } from '../refusal';
 
-/** Long enough for the last collections, and for tidying up. */
-const LISTED_AFTER_END_MS = 6 * HOUR_MS;
 const EVENTS_LISTED = 20;
 
 export interface Lane extends LaneRef {
@@ -41,7 +39,7 @@ const selectLaneEvents = statement<LaneEvent & { timeZone: string }>(`
   group by e.id, v.id order by e.doors_at, e.id limit ${EVENTS_LISTED}`);
 
 export async function lanesFor(arena: Arena, actor: Actor): Promise<LaneEvent[]> {
-  const since = toInstant(arena.clock.now() - LISTED_AFTER_END_MS);
+  const since = toInstant(arena.clock.now() - LANE_OPEN_AFTER_END_MS);
   const rows = await selectLaneEvents(arena.db, since, actor.role === 'editor', actor.id);
   return rows.map(({ timeZone, ...event }) => ({
     ...event,
