@@ -27,7 +27,8 @@ const NO_FIXED_PRICE = /^(|[-–—]|variable|varies|open( price)?|market price|
 export function readPence(cell: string, inPence: boolean): number {
   if (NO_FIXED_PRICE.test(cell)) refuse('has no fixed price');
   if (/[$€]|USD|EUR/i.test(cell)) refuse(`has a price, ${quote(cell)}, that is not in pounds`);
-  const [, whole, fraction = '', p] = /^(\d*)(?:[.,](\d+))?(p?)$/i.exec(cell.replace(/£|GBP|\s/gi, '')) ?? [];
+  const [, whole, fraction = '', p] =
+    /^(\d*)(?:[.,](\d+))?(p?)$/i.exec(cell.normalize('NFKC').replace(/£|GBP/gi, '').trim()) ?? [];
   if (!whole && !fraction) refuse(`has a price, ${quote(cell)}, that is not an amount such as 6.50`);
   if (fraction.length === 3)
     refuse(`has a price, ${quote(cell)}, that could be read two ways. Give it two decimal places`);
@@ -106,8 +107,8 @@ export const readAllergens = (cell: string): Allergen[] | null =>
 export const readDiets = (cell: string): Diet[] => readList(cell, dietOf, 'diet');
 
 export function readCalories(cell: string): number {
-  const figure = /^(\d{1,4}|\d,\d{3})(?:\.0+)?\s*(?:kcal)?$/i.exec(cell)?.[1];
-  return Number((figure ?? refuse(`has ${quote(cell)} for its calories`)).replace(',', ''));
+  const figure = /^(\d[,. ]?\d{3}|\d{1,3})(?:\.00?)?\s*(?:kcal)?$/i.exec(cell.normalize('NFKC'))?.[1];
+  return Number((figure ?? refuse(`has ${quote(cell)} for its calories`)).replace(/\D/, ''));
 }
 
 /** Square writes "Drinks > Beer (2I7RGOAKS7B3EZAWQDGIRNHS)" for the section Beer. */

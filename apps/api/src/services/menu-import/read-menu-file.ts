@@ -39,7 +39,9 @@ export interface MenuRows {
   warnings: RowNote[];
 }
 
-export const nameKey = (name: string): string => name.toLowerCase().replace(/\s+/g, ' ');
+const oneLine = (text: string): string => text.replace(/\p{Cc}+/gu, ' ').trim();
+
+export const nameKey = (name: string): string => oneLine(name).toLowerCase().replace(/\s+/g, ' ');
 
 /** Tills call an item's only size "Regular", or repeat the item's name. */
 export const isPlainSize = ({ name, option }: Pick<MenuRow, 'name' | 'option'>): boolean =>
@@ -103,8 +105,8 @@ function readRow(file: MenuFile, cells: string[], warn: (message: string) => voi
 
   const ownSection = headingKey(heading('section')) === headingKey(MENU_COLUMNS.section);
   return {
-    name: cell('name'),
-    option: cell('option'),
+    name: oneLine(cell('name')),
+    option: oneLine(cell('option')),
     pricePence: readPence(cell('price'), /pence|\(p\)/i.test(heading('price'))),
     section:
       read('section', ownSection ? String : readTillSection) ??

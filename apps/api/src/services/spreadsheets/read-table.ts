@@ -38,6 +38,10 @@ function tidy(cell: string): string {
   return value.startsWith("'") && NEEDS_GUARD.test(value) ? value.slice(1) : value;
 }
 
+// UK spreadsheets write Unicode or Windows-1252. Given every choice, chardet takes many a short price list for Polish.
+const decode = (bytes: Buffer): string =>
+  iconv.decode(bytes, chardet.analyse(bytes).find(({ name }) => name.startsWith('UTF'))?.name ?? 'win1252');
+
 const filled = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
 
 /** The separator that splits most rows into the same number of cells. Papa's own guess trips on a title line. */
@@ -62,7 +66,7 @@ function separatorOf(content: string): string {
  * empty rows. The header is the first row that `isHeader` accepts, or else the first that is about as full as any.
  */
 export function readTable(bytes: Buffer, isHeader?: (cells: string[]) => boolean): Table {
-  const content = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const content = decode(bytes).replace(/\r\n?/g, '\n');
   if (content.includes('\0'))
     throw unreadableFile('This is not a CSV file. In a spreadsheet, use Save As and choose CSV.');
 
