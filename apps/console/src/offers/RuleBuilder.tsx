@@ -2,6 +2,7 @@ import {
   CATEGORY_NAMES,
   choicesOf,
   describeRule,
+  isEmptyChoice,
   priceRuleSchema,
   type ItemChoice,
   type MenuItemRecord,
@@ -108,8 +109,7 @@ function RuleInWords({ draft }: { draft: object }): ReactElement | null {
   const choices = rule ? choicesOf(rule) : [];
   const ids = choices.flatMap((choice) => choice.menuItemIds);
   const { data: items = [] } = useGetMany<MenuItemRecord>('menu-items', { ids }, { enabled: ids.length > 0 });
-  if (!rule || choices.some((choice) => choice.menuItemIds.length + choice.categories.length === 0))
-    return null;
+  if (!rule || choices.some(isEmptyChoice)) return null;
   return (
     <Alert severity="info" role="status" sx={{ mt: 1 }}>
       Fans will read: {describeRule(rule, items)}

@@ -19,6 +19,9 @@ export interface DealItem {
 export const choicesOf = (rule: PriceRule): ItemChoice[] =>
   rule.kind === 'bundle' ? rule.parts : [rule.items];
 
+export const isEmptyChoice = (choice: ItemChoice): boolean =>
+  choice.menuItemIds.length + choice.categories.length === 0;
+
 export const isChosen = (item: DealItem, choice: ItemChoice, rule: PriceRule): boolean =>
   (rule.includeAgeRestricted || !item.ageRestricted) &&
   (choice.categories.includes(item.category) || choice.menuItemIds.includes(item.id));
