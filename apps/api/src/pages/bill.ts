@@ -5,8 +5,9 @@ import { html, type Html } from './html';
 export const BILL_STYLE = `
 header, section { display: grid; gap: ${gap.tight}px; }
 dl { display: grid; gap: ${gap.tight}px; margin: 0; }
-.row { display: flex; justify-content: space-between; gap: ${gap.base}px; }
+.row { display: flex; align-items: baseline; justify-content: space-between; gap: ${gap.base}px; }
 .row dd { flex: none; margin: 0; font-variant-numeric: tabular-nums; }
+.row > .meta { flex: none; }
 .row .meta { display: block; }
 .total { padding-top: ${gap.tight}px; border-top: 1px dashed ${palette.outline}; color: ${palette.headline}; font-weight: 700; }
 `;

@@ -35,7 +35,11 @@ const CARD_REFUND_LABEL: Record<RefundState, string> = {
   failed: 'Still owed to card (the arena has been told)',
 };
 
-const showMoment = (time: VenueTime): string => `${showDay(time, 'd MMM yyyy')}, ${showClock(time)}`;
+const heading = (title: string, time: VenueTime): Html =>
+  html`<div class="row">
+    <h2>${title}</h2>
+    <p class="meta">${showDay(time, 'd MMM yyyy')}, ${showClock(time)}</p>
+  </div>`;
 
 const vatTable = (bands: VatBand[]): Html =>
   html`<table>
@@ -64,7 +68,7 @@ const goodsRow = (line: Receipt['lines'][number]): Html =>
 
 const refundCard = (refund: ReceiptRefund): Html =>
   html`<section class="card">
-    <h2>Refund · ${showMoment(refund.at)}</h2>
+    ${heading('Refund', refund.at)}
     <dl>
       ${refund.lines.map((line) => moneyRow(`${line.qty} × ${showItemName(line)}`, line.cardPence + line.creditPence))}
       ${moneyRow('Refunded', refund.cardPence + refund.creditPence, 'total')}
@@ -85,7 +89,7 @@ export function receiptPage(receipt: Receipt): Page {
       ${seller.vatNumber && html`<p class="meta">VAT number ${seller.vatNumber}</p>`}
     </header>
     <section class="card">
-      <h2>Order ${receipt.orderCode} · ${showMoment(receipt.paidAt)}</h2>
+      ${heading(`Order ${receipt.orderCode}`, receipt.paidAt)}
       <p class="meta">${receipt.eventTitle} · ${receipt.outletName}</p>
       <dl>
         ${receipt.lines.map(goodsRow)}

@@ -16,6 +16,7 @@ import { receiptPage } from '../pages/receipt';
 import type { Arena } from '../services/arena';
 import { checkBooks } from '../services/books/check-books';
 import { readBill } from '../services/payments/bill';
+import { isPretendMoney } from '../services/payments/choose-processor';
 import { cancelPayment, playTheBank, storedProgress } from '../services/payments/page-actions';
 import { receiveStripeEvent } from '../services/payments/stripe/webhook';
 import { readReceipt } from '../services/receipts/read-receipt';
@@ -37,7 +38,10 @@ function servePages(app: FastifyInstance, arena: Arena): void {
       config: { access: 'public', urgent: true },
       errorHandler: (error, request, reply) =>
         error instanceof Refusal && error.status === 404
-          ? sendPage(reply.code(404), closedPage(request.params.id))
+          ? sendPage(
+              reply.code(404),
+              closedPage(request.params.id, arena.processor !== null && isPretendMoney(arena.settings)),
+            )
           : sendErrorPage(error, request, reply),
     },
     async ({ params }, reply) =>

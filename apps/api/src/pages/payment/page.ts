@@ -23,6 +23,9 @@ header, .centred { text-align: center; }
 h1 { font-size: 32px; }
 section > h2 { margin-top: ${gap.tight}px; }
 .card > h2 { margin: 0; }
+.card > dl + * { padding-top: ${gap.tight}px; border-top: 1px solid ${palette.hairline}; }
+.card > dl + dl > .total:first-child { padding: 0; border: 0; }
+button { padding-block: ${gap.tight}px; line-height: 1.2; }
 .card > .title { color: ${palette.headline}; font-size: 20px; font-weight: 700; letter-spacing: 0; text-transform: none; outline: 0; }
 .card.centred { gap: 12px; padding: ${gap.section}px ${gap.base}px; }
 .card dl { font-size: 14px; }
@@ -33,8 +36,13 @@ section > h2 { margin-top: ${gap.tight}px; }
 @keyframes spin { to { transform: rotate(1turn); } }
 `;
 
+const SANDBOX_NOTICE = sandboxNotice('No real money moves.');
+
 const orderRows = (order: Order): Html =>
-  html`<h2>${order.outletName} · collect at ${showClock(order.slotStart)}</h2>
+  html`<div class="row">
+      <h2>${order.outletName}</h2>
+      <p class="meta">Collect ${showClock(order.slotStart)}</p>
+    </div>
     <dl>
       ${order.lines.map((line) => moneyRow(`${line.qty} × ${showItemName(line)}`, line.qty * line.unitPricePence))}
     </dl>`;
@@ -60,7 +68,7 @@ export function paymentPage(bill: Bill): Page {
     data-progress="${JSON.stringify(bill.progress)}"
     data-reasons="${JSON.stringify(CANCEL_REASON_TEXT)}"
   >
-    ${bill.pretend && sandboxNotice('No real money moves on this page.')}
+    ${bill.pretend && SANDBOX_NOTICE}
     <header>
       <p class="eyebrow">${bill.orders[0]?.eventTitle}</p>
       <h1>${amount}</h1>
@@ -77,7 +85,7 @@ export function paymentPage(bill: Bill): Page {
     <section class="card centred" data-views="waiting" hidden>
       <div class="spinner"></div>
       <h2 id="waiting-title" class="title" tabindex="-1">Confirming your payment</h2>
-      <p>There is no need to pay again. If you leave this page, the app will show the result.</p>
+      <p>If you leave this page, the app will show the result.</p>
       <a class="button quiet" data-back>Back to the app</a>
     </section>
     <section class="card centred" data-views="challenge" hidden>
@@ -103,13 +111,14 @@ export function paymentPage(bill: Bill): Page {
 }
 
 /** The same for a wrong address as for an old one, so that it tells nobody whether the checkout exists. */
-export const closedPage = (checkoutId: string): Page => ({
+export const closedPage = (checkoutId: string, pretend: boolean): Page => ({
   title: 'This payment page has closed',
-  body: html`<section class="card centred">
-    <h1 class="title">This payment page has closed</h1>
-    <p>The app shows what happened to your order.</p>
-    <a id="back" class="button" href="arena://checkout/${checkoutId}">Back to the app</a>
-  </section>`,
+  body: html`${pretend && SANDBOX_NOTICE}
+    <section class="card centred">
+      <h1 class="title">This payment page has closed</h1>
+      <p>The app shows what happened to your order.</p>
+      <a id="back" class="button" href="arena://checkout/${checkoutId}">Back to the app</a>
+    </section>`,
   style: STYLE,
   script: `
 const back = document.getElementById('back');

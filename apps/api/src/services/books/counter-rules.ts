@@ -32,6 +32,23 @@ const entries: Rule = {
   ],
 };
 
+const prizes: Rule = {
+  area: 'credit',
+  label: `format('the prize of entry %s in %s', n.id, d.title)`,
+  from: `draw_entries n
+    join draws d on d.id = n.draw_id
+    left join draw_wins w on w.entry_id = n.id and w.redrawn_at is null
+    left join credit_entries e on e.kind = 'prize' and e.source_id = n.id
+    where n.user_id is not null and ${inEvent('d.event_id')}`,
+  faults: [
+    moneyDiffers(
+      'e.change_pence',
+      `case when w.entry_id is not null and d.prize_kind = 'credit' then d.prize_credit_pence end`,
+      '%s of credit was given, and %s was won.',
+    ),
+  ],
+};
+
 const stock: Rule = {
   area: 'stock',
   label: `format('%s (%s) at %s', trim(i.name || ' ' || i.option), i.id, e.title)`,
@@ -100,4 +117,4 @@ const tallies: Rule = {
 };
 
 /** Each running total against the records that it counts. */
-export const COUNTER_RULES: Rule[] = [balances, entries, stock, slots, offers, uses, tallies];
+export const COUNTER_RULES: Rule[] = [balances, entries, prizes, stock, slots, offers, uses, tallies];

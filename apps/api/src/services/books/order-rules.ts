@@ -73,15 +73,11 @@ const lines: Rule = {
   faults: [
     countDiffers('l.refunded_qty', 'r.qty', 'It says %s refunded, and its refunds say %s.'),
     moneyDiffers(
-      'r.card',
-      'l.card_pence * l.refunded_qty / l.qty',
-      '%s went back to the card, and its share is %s.',
+      'r.card + r.credit',
+      '(l.card_pence + l.credit_pence) * l.refunded_qty / l.qty',
+      '%s went back, and what was refunded cost %s.',
     ),
-    moneyDiffers(
-      'r.credit',
-      'l.credit_pence * l.refunded_qty / l.qty',
-      '%s went back as credit, and its share is %s.',
-    ),
+    fault('r.card > l.card_pence or r.credit > l.credit_pence', 'Card or credit got back more than it paid.'),
     fault(`l.category = 'merch' and l.credit_pence > 0`, 'Credit was spent on merchandise.'),
     fault(
       `o.state <> 'cancelled' and l.restocked_qty > l.refunded_qty`,

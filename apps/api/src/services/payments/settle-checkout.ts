@@ -66,11 +66,9 @@ export async function payWithToken(
   token?: string,
 ): Promise<PaymentProgress> {
   const now = arena.clock.now();
-  // PostgreSQL refuses a NUL outright, and no secret has one.
-  const [first] =
-    token && !secret.includes('\0')
-      ? await storeToken(arena.db, id, secret, token, toInstant(now), toInstant(now + SETTLE_AGAIN_MS))
-      : [];
+  const [first] = token
+    ? await storeToken(arena.db, id, secret, token, toInstant(now), toInstant(now + SETTLE_AGAIN_MS))
+    : [];
   return toProgress(await settleOrLeave(arena, first ?? (await findByPageSecret(arena, id, secret))));
 }
 

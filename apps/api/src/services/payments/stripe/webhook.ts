@@ -83,13 +83,8 @@ async function onRefund(arena: Arena, refund: Stripe.Refund): Promise<void> {
   if (ours && ours.state !== news) await settleRefund(arena, refundId);
 }
 
-/**
- * Events repeat and arrive out of order, so one is only a reason to read Stripe again, and is passed over if our
- * records already agree. If this rejects, Stripe sends the event again.
- */
-export async function receiveStripeEvent(arena: Arena, payload: Buffer, signature: string): Promise<void> {
-  if (arena.processor?.name !== 'stripe') throw notFound('address');
-  const event = verify(arena, payload, signature);
+/** Events repeat and arrive out of order, so one is only a reason to read Stripe again, if our records differ. */
+async function actOn(arena: Arena, event: Stripe.Event): Promise<void> {
   switch (event.type) {
     case 'payment_intent.amount_capturable_updated':
     case 'payment_intent.payment_failed':
@@ -101,4 +96,13 @@ export async function receiveStripeEvent(arena: Arena, payload: Buffer, signatur
     case 'refund.failed':
       return onRefund(arena, event.data.object);
   }
+}
+
+export async function receiveStripeEvent(arena: Arena, payload: Buffer, signature: string): Promise<void> {
+  if (arena.processor?.name !== 'stripe') throw notFound('address');
+  const event = verify(arena, payload, signature);
+  await actOn(arena, event).catch((err: unknown) => {
+    arena.log.warn({ err, type: event.type }, 'webhook outcome unknown');
+    throw new Refusal(503, 'unavailable', 'That event could not be dealt with. Send it again.');
+  });
 }
