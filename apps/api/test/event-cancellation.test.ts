@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { atomically } from '../src/services/arena';
 import { settleCancelledEvents } from '../src/services/events/cancellation';
-import { claimCheckout } from '../src/services/orders/checkout-states';
 import { moveOrders } from '../src/services/orders/transitions';
 import { serverUrl } from './support/databases';
 import { launch, refusalOf, useArena, type Person } from './support/harness';
@@ -81,9 +80,13 @@ test('payments under way stop, no more start, and Home says so', async () => {
 test('a payment that was being captured at that moment is refunded afterwards', async () => {
   const fan = await t.person();
   const checkout = await checkOut(t, fan, night, [night.drink]);
-  vi.spyOn(t.arena.processor!, 'capture').mockRejectedValueOnce(new Error('No answer'));
-  await pay(t, checkout);
-  expect(await claimCheckout(t.arena, checkout.id)).toBe(true);
+  const processor = t.arena.processor!;
+  const capture = processor.capture.bind(processor);
+  vi.spyOn(processor, 'capture').mockImplementationOnce(async (payment) => {
+    await capture(payment);
+    throw new Error('The answer was lost');
+  });
+  expect((await pay(t, checkout)).state).toBe('paying');
   await setStatus('cancelled');
   await settleCancelledEvents(t.arena);
 

@@ -29,11 +29,13 @@ export function nightPhase(event: Timed, nowMs: number): NightPhase {
   return nowMs >= Date.parse(event.doorsAt) ? 'during' : 'before';
 }
 
+export const isStillOn = (event: Timed, nowMs: number): boolean =>
+  ['before', 'during'].includes(nightPhase(event, nowMs));
+
 /** "Tonight" lasts until the event ends, even past midnight. */
 export function showNearness(event: Timed, nowMs: number): 'Tonight' | 'Today' | 'Tomorrow' | null {
-  const phase = nightPhase(event, nowMs);
-  if (phase === 'after' || phase === 'cancelled') return null;
-  if (phase === 'during' || isSameVenueDay(event.doorsAt, nowMs)) {
+  if (!isStillOn(event, nowMs)) return null;
+  if (nightPhase(event, nowMs) === 'during' || isSameVenueDay(event.doorsAt, nowMs)) {
     const hour = Number(event.startsAt.slice(11, 13));
     return hour >= 5 && hour < 17 ? 'Today' : 'Tonight';
   }
@@ -56,7 +58,7 @@ export function groupEvents(
   events: readonly ArenaEvent[],
   filter: EventFilter,
   nowMs: number,
-): { title: string; data: ArenaEvent[] }[] {
+): { title: string; today: boolean; data: ArenaEvent[] }[] {
   const wanted = folded(filter.words).split(/\s+/);
   const today: ArenaEvent[] = [];
   const months = new Map<string, ArenaEvent[]>();
@@ -71,8 +73,8 @@ export function groupEvents(
   }
   const allTonight = today.every((event) => showNearness(event, nowMs) === 'Tonight');
   return [
-    { title: allTonight ? 'Tonight' : 'Today', data: today },
-    ...[...months].map(([title, data]) => ({ title, data })),
+    { title: allTonight ? 'Tonight' : 'Today', today: true, data: today },
+    ...[...months].map(([title, data]) => ({ title, today: false, data })),
   ].filter((group) => group.data.length > 0);
 }
 

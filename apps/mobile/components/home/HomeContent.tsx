@@ -1,0 +1,76 @@
+import { isStillOn, nightPhase, showDay, type Home } from '@arena/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Column, ListRow, Pill, Section } from '..';
+import { useServerNow } from '../../hooks/useServerNow';
+import { openLink } from '../../navigation/actions';
+import { EventRow } from '../events/EventRow';
+import { EventTicket } from '../events/EventTicket';
+import { NightStub } from './NightStub';
+
+function NewsItems({ news }: Pick<Home, 'news'>): ReactNode {
+  if (news.length === 0) return null;
+  return (
+    <Section label="Latest news">
+      {news.map(({ id, title, publishedAt }) => (
+        <ListRow
+          key={id}
+          title={title}
+          detail={showDay(publishedAt)}
+          onPress={() => openLink(`news/${id}`)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+interface Props {
+  home: Home;
+  /** What belongs to this phone and this fan, which an editor's preview goes without. */
+  personal?: (isOn: boolean) => ReactNode;
+}
+
+/** Home's sections. Each is absent when it has nothing. */
+export function HomeContent({ home, personal }: Props): ReactNode {
+  const { navigate } = useNavigation();
+  const nowMs = useServerNow();
+  const { event, nextEvent } = home;
+  const isOn = isStillOn(event, nowMs);
+  const openEvent = (eventId: string): void => navigate('EventDetail', { eventId });
+  return (
+    <>
+      <EventTicket
+        event={event}
+        nowMs={nowMs}
+        compact={nightPhase(event, nowMs) !== 'before'}
+        overlay={
+          <Pill
+            role="button"
+            icon="swap-horizontal"
+            label="Change event"
+            chosen={false}
+            onPress={() => navigate('Picker')}
+          />
+        }
+      >
+        <NightStub home={home} nowMs={nowMs} />
+      </EventTicket>
+      {personal?.(isOn)}
+      {!isOn && nextEvent && (
+        <Section label={`Next at ${event.venueName}`}>
+          <EventRow event={nextEvent} onPress={() => openEvent(nextEvent.id)} />
+        </Section>
+      )}
+      <NewsItems news={home.news} />
+      {isOn && (
+        <Column>
+          <ListRow
+            icon="information-circle-outline"
+            title="Event details"
+            onPress={() => openEvent(event.id)}
+          />
+        </Column>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { countdownParts, nextOrderBy, nightPhase, showOrderBy, type Home } from '@arena/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Column, Row } from '..';
+import { useServerNow } from '../../hooks/useServerNow';
+import { openTab } from '../../navigation/actions';
+import { gap } from '../../theme';
+import { MovedNotice } from '../events/EventNotices';
+
+function Countdown({ to }: { to: string }): ReactNode {
+  const parts = countdownParts(Date.parse(to) - useServerNow(1000));
+  const spoken = parts.map(({ value, unit }) => `${value} ${unit}`).join(', ');
+  return (
+    <Column accessible role="timer" aria-label={`Doors open in ${spoken}`} space="hair">
+      <AppText variant="label" centred>
+        Doors open in
+      </AppText>
+      <Row style={styles.figures}>
+        {parts.map(({ value, unit }, place) => (
+          <View key={place} style={styles.figure}>
+            <AppText variant="hero" ink="accent" centred>
+              {String(value).padStart(2, '0')}
+            </AppText>
+            <AppText variant="small" centred>
+              {unit}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const Headline = ({ children }: { children: string }): ReactNode => (
+  <AppText variant="heading" centred>
+    {children}
+  </AppText>
+);
+
+const Aside = ({ children }: { children: string }): ReactNode => (
+  <AppText ink="meta" centred>
+    {children}
+  </AppText>
+);
+
+/** The part of Home's ticket that follows the night. */
+export function NightStub({ home: { event, orderBy }, nowMs }: { home: Home; nowMs: number }): ReactNode {
+  const { navigate } = useNavigation();
+  const deadline = nextOrderBy(orderBy, nowMs);
+  const chooseAgain = <Button label="Choose your next event" onPress={() => navigate('Picker')} />;
+  const order = (label: string): ReactNode => <Button label={label} onPress={() => openTab('Shop')} />;
+
+  switch (nightPhase(event, nowMs)) {
+    case 'before':
+      return (
+        <>
+          <MovedNotice event={event} nowMs={nowMs} />
+          <Countdown to={event.doorsAt} />
+          {deadline ? order('Order ahead') : <Aside>Ordering ahead is not open for this event.</Aside>}
+        </>
+      );
+    case 'during':
+      return deadline ? (
+        <>
+          <Headline>{showOrderBy(deadline)}</Headline>
+          {order('Order now')}
+        </>
+      ) : (
+        <>
+          <Headline>Enjoy the night</Headline>
+          <Aside>No collection times are open for new orders.</Aside>
+        </>
+      );
+    case 'after':
+      return (
+        <>
+          <Headline>This event has ended</Headline>
+          <Aside>Thanks for coming. Get home safely.</Aside>
+          {chooseAgain}
+        </>
+      );
+    case 'cancelled':
+      return (
+        <>
+          <AppText variant="heading" ink="bad" centred>
+            This event has been cancelled
+          </AppText>
+          <Aside>Uncollected app orders are refunded automatically. For tickets, ask the seller.</Aside>
+          {chooseAgain}
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  figures: { justifyContent: 'center', marginBottom: gap.hair },
+  figure: { minWidth: 68 },
+});

@@ -1,0 +1,21 @@
+import { eventCopies, eventLists, venueCopies } from './events';
+import { menus } from './menu';
+
+interface Night {
+  venueId: string;
+  eventId: string;
+}
+
+/** What must open with no signal, even if never visited, most needed first. Each resolves to undefined on failure. */
+const NEEDS: ((night: Night) => Promise<unknown>)[] = [
+  ({ eventId }) => menus.refresh({ params: { eventId } }),
+  ({ eventId }) => eventCopies.refresh({ params: { eventId } }),
+  () => venueCopies.refresh({}),
+  ({ venueId }) => eventLists.refresh({ params: { venueId } }),
+];
+
+/** Resolves to whether all of it arrived. */
+export async function fetchNightNeeds(night: Night): Promise<boolean> {
+  const replies = await Promise.all(NEEDS.map((need) => need(night)));
+  return !replies.includes(undefined);
+}
