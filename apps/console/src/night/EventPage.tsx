@@ -1,0 +1,88 @@
+import { showEventKind, type EventInput, type EventRecord } from '@arena/shared';
+import { Box, Stack, Tab, Tabs } from '@mui/material';
+import type { ReactElement, ReactNode } from 'react';
+import { useRecordContext } from 'react-admin';
+import { useSearchParams } from 'react-router-dom';
+import { EventOutlets } from '../catalogue/EventOutlets';
+import { EventSlots } from '../catalogue/EventSlots';
+import { EventStock } from '../catalogue/EventStock';
+import { RecordForm } from '../frame';
+import { EventContent } from '../offers/EventContent';
+import { EventOffers } from '../offers/EventOffers';
+import { CancellationProgress } from './Cancellation';
+import { Checklist } from './Checklist';
+import { showStart, StateTag } from './event-words';
+import { EventActions } from './EventActions';
+import { EventFields } from './EventFields';
+import { HomePreview } from './HomePreview';
+
+const PARTS = [
+  { name: 'offers', label: 'Offers', Part: EventOffers },
+  { name: 'content', label: 'Content', Part: EventContent },
+  { name: 'outlets', label: 'Outlets', Part: EventOutlets },
+  { name: 'stock', label: 'Items and stock', Part: EventStock },
+  { name: 'slots', label: 'Slots', Part: EventSlots },
+];
+
+function Subtitle(): ReactNode {
+  const event = useRecordContext<EventRecord>();
+  return (
+    event && (
+      <>
+        <StateTag event={event} /> {showEventKind(event)} · {showStart(event)} · {event.venueName}
+      </>
+    )
+  );
+}
+
+function EventParts({ form, event }: { form: ReactElement; event: EventRecord }): ReactElement {
+  // In the address, so that an offer's or a slot's form comes back to its tab.
+  const [search, setSearch] = useSearchParams();
+  const open = PARTS.find(({ name }) => name === search.get('part'));
+  const show = (part: string): void => setSearch({ ...Object.fromEntries(search), part }, { replace: true });
+  return (
+    <>
+      {event.status === 'cancelled' && <CancellationProgress id={event.id} />}
+      {(event.status === 'draft' || (event.status === 'published' && !event.ended)) && (
+        <Checklist event={event} onOpen={show} />
+      )}
+      <Tabs
+        value={open?.name ?? 'details'}
+        onChange={(_, part) => show(part)}
+        variant="scrollable"
+        aria-label="Parts of the event"
+      >
+        <Tab value="details" label="Details and preview" />
+        {PARTS.map(({ name, label }) => (
+          <Tab key={name} value={name} label={label} />
+        ))}
+      </Tabs>
+      {open && <open.Part eventId={event.id} />}
+      {/* Hidden and not removed, so that a look at another tab loses nothing that was typed. */}
+      <Stack direction="row" flexWrap="wrap" alignItems="flex-start" gap={3} display={open ? 'none' : 'flex'}>
+        <Box sx={{ flex: '1 1 440px', maxWidth: 880, minWidth: 0 }}>{form}</Box>
+        <HomePreview event={event} />
+      </Stack>
+    </>
+  );
+}
+
+// The switch is hidden for a concert, but keeps the value that it had.
+const onlyHockeyIsAHomeGame = (values: EventInput): EventInput => ({
+  ...values,
+  isHomeGame: values.type === 'hockey' && values.isHomeGame,
+});
+
+export const EventPage = (): ReactElement => (
+  <RecordForm
+    stay
+    defaultValues={{ type: 'concert' }}
+    transform={onlyHockeyIsAHomeGame}
+    deleteWarning="Its slots, offers and content go with it. Any past orders are kept."
+    subtitle={<Subtitle />}
+    actions={<EventActions />}
+    around={(form, record) => <EventParts form={form} event={record as EventRecord} />}
+  >
+    <EventFields />
+  </RecordForm>
+);
