@@ -1,5 +1,6 @@
 import { eventCopies, eventLists, venueCopies } from './events';
 import { menus } from './menu';
+import { eventOffers } from './offers';
 
 interface Night {
   venueId: string;
@@ -10,6 +11,7 @@ interface Night {
 const NEEDS: ((night: Night) => Promise<unknown>)[] = [
   ({ eventId }) => menus.refresh({ params: { eventId } }),
   ({ eventId }) => eventCopies.refresh({ params: { eventId } }),
+  ({ eventId }) => eventOffers.refresh({ params: { eventId } }),
   () => venueCopies.refresh({}),
   ({ venueId }) => eventLists.refresh({ params: { venueId } }),
 ];

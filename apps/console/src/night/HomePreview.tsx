@@ -81,7 +81,7 @@ function PreviewAtTime({ event }: { event: EventRecord }): ReactElement {
         source="at"
         label="Preview at"
         timeZone={event.timeZone}
-        helperText={false}
+        helperText=""
         sx={{ my: 1.5 }}
       />
       <Loaded query={query}>{(home) => <Phone home={home} atMs={Date.parse(at)} />}</Loaded>

@@ -4,8 +4,11 @@ import type { ReactNode } from 'react';
 import { Column, ListRow, Pill, Section } from '..';
 import { useServerNow } from '../../hooks/useServerNow';
 import { openLink } from '../../navigation/actions';
+import { ExclusiveCards } from '../content/ExclusiveCards';
 import { EventRow } from '../events/EventRow';
 import { EventTicket } from '../events/EventTicket';
+import { OfferCards } from '../offers/OfferCards';
+import { PrizeBanners } from '../prizes/PrizeBanners';
 import { NightStub } from './NightStub';
 
 function NewsItems({ news }: Pick<Home, 'news'>): ReactNode {
@@ -26,14 +29,17 @@ function NewsItems({ news }: Pick<Home, 'news'>): ReactNode {
 
 interface Props {
   home: Home;
+  /** For an editor's preview of another time. */
+  atMs?: number;
   /** What belongs to this phone and this fan, which an editor's preview goes without. */
   personal?: (isOn: boolean) => ReactNode;
 }
 
 /** Home's sections. Each is absent when it has nothing. */
-export function HomeContent({ home, personal }: Props): ReactNode {
+export function HomeContent({ home, atMs, personal }: Props): ReactNode {
   const { navigate } = useNavigation();
-  const nowMs = useServerNow();
+  const serverNow = useServerNow();
+  const nowMs = atMs ?? serverNow;
   const { event, nextEvent } = home;
   const isOn = isStillOn(event, nowMs);
   const openEvent = (eventId: string): void => navigate('EventDetail', { eventId });
@@ -53,7 +59,7 @@ export function HomeContent({ home, personal }: Props): ReactNode {
           />
         }
       >
-        <NightStub home={home} nowMs={nowMs} />
+        <NightStub home={home} atMs={atMs} />
       </EventTicket>
       {personal?.(isOn)}
       {!isOn && nextEvent && (
@@ -61,9 +67,17 @@ export function HomeContent({ home, personal }: Props): ReactNode {
           <EventRow event={nextEvent} onPress={() => openEvent(nextEvent.id)} />
         </Section>
       )}
+      <PrizeBanners banners={home.banners} />
+      <OfferCards offers={home.offers} nowMs={atMs} />
+      <ExclusiveCards exclusives={home.exclusives} nowMs={atMs} />
       <NewsItems news={home.news} />
       {isOn && (
         <Column>
+          <ListRow
+            icon="pricetags-outline"
+            title={`More offers at ${event.venueName}`}
+            onPress={() => navigate('VenueOffers')}
+          />
           <ListRow
             icon="information-circle-outline"
             title="Event details"

@@ -8,8 +8,8 @@ import { openTab } from '../../navigation/actions';
 import { gap } from '../../theme';
 import { MovedNotice } from '../events/EventNotices';
 
-function Countdown({ to }: { to: string }): ReactNode {
-  const parts = countdownParts(Date.parse(to) - useServerNow(1000));
+function Countdown({ remainingMs }: { remainingMs: number }): ReactNode {
+  const parts = countdownParts(remainingMs);
   const spoken = parts.map(({ value, unit }) => `${value} ${unit}`).join(', ');
   return (
     <Column accessible role="timer" aria-label={`Doors open in ${spoken}`} space="hair">
@@ -45,7 +45,9 @@ const Aside = ({ children }: { children: string }): ReactNode => (
 );
 
 /** The part of Home's ticket that follows the night. */
-export function NightStub({ home: { event, orderBy }, nowMs }: { home: Home; nowMs: number }): ReactNode {
+export function NightStub({ home: { event, orderBy }, atMs }: { home: Home; atMs?: number }): ReactNode {
+  const ticking = useServerNow(1000);
+  const nowMs = atMs ?? ticking;
   const { navigate } = useNavigation();
   const deadline = nextOrderBy(orderBy, nowMs);
   const chooseAgain = <Button label="Choose your next event" onPress={() => navigate('Picker')} />;
@@ -56,7 +58,7 @@ export function NightStub({ home: { event, orderBy }, nowMs }: { home: Home; now
       return (
         <>
           <MovedNotice event={event} nowMs={nowMs} />
-          <Countdown to={event.doorsAt} />
+          <Countdown remainingMs={Date.parse(event.doorsAt) - nowMs} />
           {deadline ? order('Order ahead') : <Aside>Ordering ahead is not open for this event.</Aside>}
         </>
       );

@@ -4,6 +4,7 @@ import { AppText, Button, Loaded, Notice, Screen, Section, StaleNotice } from '.
 import { EventActions } from '../../components/events/EventActions';
 import { MovedNotice, NoSuchEvent } from '../../components/events/EventNotices';
 import { EventTicket } from '../../components/events/EventTicket';
+import { OffersForEvent } from '../../components/offers/OffersForEvent';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
 import { useChosenEventId } from '../../stores/choice';
@@ -52,6 +53,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
                     <AppText>{event.description}</AppText>
                   </Section>
                 ) : null}
+                {isOn && <OffersForEvent eventId={event.id} />}
               </>
             )}
           </Loaded>
