@@ -13,7 +13,7 @@ import {
 } from './plan';
 
 /** Counted in steps and not in time, so that a phone and the server always stop at the same place. */
-export const SEARCH_STEPS = 20_000;
+const SEARCH_STEPS = 5000;
 
 interface Best {
   gain: number;

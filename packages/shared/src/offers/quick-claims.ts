@@ -38,9 +38,10 @@ function takeTurn(contest: Contest, by: Contender, free: Counts): Claim[] {
       const units = fillParts(parts, left);
       return units ? bundleClaim(by, units, rule.pricePence) : undefined;
     }
-    return parts
-      .flat()
-      .filter((unit) => hasUnit(left, unit))
+    const units = parts[0]?.filter((unit) => hasUnit(left, unit)) ?? [];
+    // Once the amount no longer covers the worthiest unit, a cheaper one may give up less of a percentage.
+    const choices = (units[0]?.unitPricePence ?? 0) <= unspentPence ? units.slice(0, 1) : units;
+    return choices
       .map((unit) => amountClaim(by, unit, unspentPence))
       .sort((a, b) => gainOf(contest, b) - gainOf(contest, a))[0];
   }

@@ -14,6 +14,8 @@ const USES = [
   `select concat(o.image_url, o.body),
      case when e.id is null or (${ANNOUNCED}) then coalesce(o.starts_at, ${ALWAYS}) end
    from offers o left join events e on e.id = o.event_id where not o.retired`,
+  `select image_url, case when z.published and ${ANNOUNCED} then ${ALWAYS} end
+   from quiz_questions q join quizzes z on z.id = q.quiz_id join events e on e.id = z.event_id`,
   `select cover_url, case when announced then ${ALWAYS} end from timed_exclusives`,
   `select concat(media_url, body), case when announced then coalesce(release_at, ${ALWAYS}) end
    from timed_exclusives`,
