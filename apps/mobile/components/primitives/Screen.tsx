@@ -42,6 +42,7 @@ export function Screen({
   footer,
   scroll = true,
   children,
+  scrollRef,
   ...props
 }: Props): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
@@ -67,7 +68,7 @@ export function Screen({
       >
         {scroll ? (
           <ScrollView
-            ref={props.scrollRef}
+            ref={scrollRef}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
             // In a browser, a page with no buttons must still scroll from the keyboard.
