@@ -28,7 +28,7 @@ function EventChooser({ event }: { event: EventRecord }): ReactElement {
       onInputChange={(_, typed, cause) => setWords(cause === 'input' ? typed : '')}
       onChange={(_, chosen) => setParams({ eventId: chosen.id })}
       renderInput={(input) => <TextField {...input} label="Event" size="small" margin="none" />}
-      sx={{ width: 340, maxWidth: '90vw' }}
+      sx={{ width: 420, maxWidth: '90vw' }}
     />
   );
 }

@@ -45,7 +45,7 @@ export const managerArea: ConsoleArea = {
   menu: [
     { group: 'Tonight', label: 'At a glance', to: '/tonight', icon: TonightIcon },
     { group: 'Tonight', label: 'Orders', to: '/orders', icon: OrdersIcon },
-    { group: 'Money', label: 'Reports', to: '/report', icon: ReportIcon },
+    { group: 'Money', label: 'Report', to: '/report', icon: ReportIcon },
     { group: 'Money', label: 'Refunds', to: '/refunds', icon: RefundsIcon },
     { group: 'Money', label: 'Uncollected', to: '/uncollected', icon: UncollectedIcon },
     { group: 'Money', label: 'Books check', to: '/books', icon: BooksIcon },

@@ -49,11 +49,21 @@ export function StateTag({ state }: { state: OrderState }): ReactElement {
   return <Tag tone={tone}>{label}</Tag>;
 }
 
-export function TwoLines({ children, under }: { children: ReactNode; under: ReactNode }): ReactElement {
+interface TwoLinesProps {
+  children: ReactNode;
+  under: ReactNode;
+  /** Cuts each line short at this width, in place of wrapping it. */
+  clip?: number;
+}
+
+export function TwoLines({ children, under, clip }: TwoLinesProps): ReactElement {
+  const noWrap = clip !== undefined;
   return (
-    <Box sx={{ overflowWrap: 'anywhere' }}>
-      <div>{children}</div>
-      <Typography variant="caption" component="div">
+    <Box sx={{ overflowWrap: 'anywhere', maxWidth: clip }}>
+      <Typography component="div" noWrap={noWrap}>
+        {children}
+      </Typography>
+      <Typography variant="caption" component="div" noWrap={noWrap}>
         {under}
       </Typography>
     </Box>
@@ -64,7 +74,7 @@ export const Buyer = ({
   of,
 }: {
   of: { buyerName: string | null; buyerEmail: string | null };
-}): ReactElement => <TwoLines under={of.buyerEmail}>{of.buyerName ?? 'Deleted account'}</TwoLines>;
+}): ReactElement => <TwoLines clip={220} under={of.buyerEmail}>{of.buyerName ?? 'Deleted account'}</TwoLines>;
 
 /** A wide column and a narrow one, which stack on a small screen. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {

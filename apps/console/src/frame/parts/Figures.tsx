@@ -19,12 +19,14 @@ interface FigureProps {
 
 export function Figure({ label, value, note, tone }: FigureProps): ReactElement {
   return (
-    <Card role="group" aria-label={label} sx={{ p: 2 }}>
+    <Card role="group" aria-label={label} sx={{ p: 2, containerType: 'inline-size' }}>
       <Typography variant="h2" component="p" fontSize={12}>
         {label}
       </Typography>
       <Typography
-        sx={{ ...typeScale.title, color: palette[tone ?? 'headline'], fontVariantNumeric: 'tabular-nums' }}
+        sx={{ ...typeScale.title,
+ // A sold-out night's takings have six figures.
+ fontSize: `min(${typeScale.title.fontSize}px, 14cqi)`, color: palette[tone ?? 'headline'], fontVariantNumeric: 'tabular-nums' }}
       >
         {value}
       </Typography>

@@ -11,9 +11,9 @@ export function Shell({ menu, children }: { menu: ReactNode; children: ReactNode
   const { key } = useLocation();
   const [openedAt, setOpenedAt] = useState<string>();
   return (
-    <Stack direction={isWide ? 'row' : 'column'} alignItems={isWide ? 'flex-start' : 'stretch'}>
+    <Stack direction={isWide ? 'row' : 'column'}>
       {isWide ? (
-        <Box sx={{ position: 'sticky', top: 0, displayPrint: 'none' }}>{menu}</Box>
+        <Box sx={{ bgcolor: 'background.paper', displayPrint: 'none' }}>{menu}</Box>
       ) : (
         <Stack component="header" direction="row" gap={1} sx={{ p: 1, bgcolor: 'background.paper' }}>
           <IconButton aria-label="Open the menu" onClick={() => setOpenedAt(key)}>

@@ -82,6 +82,7 @@ export const theme = createTheme({
     MuiTableCell: {
       styleOverrides: {
         root: { borderBottom: hairline, fontVariantNumeric: 'tabular-nums' },
+        alignRight: { whiteSpace: 'nowrap' },
         sizeSmall: { padding: '8px 16px', height: 44 },
         head: { ...smallCapitals, fontSize: 12, lineHeight: 1.3, color: palette.meta },
         footer: { ...typeScale.body, fontWeight: 700, color: palette.headline, borderBottom: 0 },
@@ -121,7 +122,7 @@ export const theme = createTheme({
       styleOverrides: { root: { '& .RaDataTable-headerCell': { backgroundColor: 'transparent' } } },
     },
     RaFilterForm: {
-      styleOverrides: { root: { padding: 0, minHeight: 0, '& .RaFilterFormInput-spacer': { width: 8 } } },
+      styleOverrides: { root: { padding: 0, minHeight: 0, marginTop: -8, '& .RaFilterFormInput-spacer': { width: 8 } } },
     },
     RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
   },

@@ -5,12 +5,11 @@ import { choicesFrom, RecordList, Tag } from '../../frame';
 
 const ROLE_TONES: Record<Role, Tone> = { visitor: 'meta', lane_staff: 'info', editor: 'staff' };
 
-const showLanes = ({ role, outletNames }: PersonRecord): ReactElement | string =>
-  role === 'lane_staff' && outletNames.length === 0 ? (
-    <Tag tone="waiting">No lane yet</Tag>
-  ) : (
-    outletNames.join(', ')
-  );
+function showLanes({ role, outletNames }: PersonRecord): ReactElement | string {
+  if (role === 'lane_staff' && outletNames.length === 0) return <Tag tone="waiting">No lane yet</Tag>;
+  const [first, ...others] = outletNames;
+  return others.length > 1 ? `${first} and ${others.length} more` : outletNames.join(', ');
+}
 
 const Column = DataTable.Col<PersonRecord>;
 
@@ -28,7 +27,7 @@ export function PersonList(): ReactElement {
         label="Name"
         render={({ displayName }) => <strong>{displayName}</strong>}
       />
-      <Column source="email" sx={{ overflowWrap: 'anywhere' }} />
+      <Column source="email" sx={{ overflowWrap: 'anywhere', width: '30%' }} />
       <Column source="role" render={({ role }) => <Tag tone={ROLE_TONES[role]}>{ROLE_NAMES[role]}</Tag>} />
       <Column label="Lanes" render={showLanes} />
       <Column

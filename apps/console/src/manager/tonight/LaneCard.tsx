@@ -60,7 +60,7 @@ export function LaneCard({ lane, eventId }: { lane: LaneLoad; eventId: string })
         target="_blank"
         endIcon={<OutsideIcon />}
       >
-        Ready-to-collect board
+        Collection board
       </Button>
     </Stack>
   );

@@ -36,12 +36,12 @@ const TABLE = {
       <Column
         label="Order"
         render={({ orderCode, handedOverAt }) => (
-          <TwoLines under={showDated(handedOverAt)}>
+          <TwoLines clip={140} under={showDated(handedOverAt)}>
             <strong>{orderCode}</strong>
           </TwoLines>
         )}
       />
-      <Column label="Lane" render={(row) => <TwoLines under={row.eventTitle}>{row.outletName}</TwoLines>} />
+      <Column label="Lane" render={(row) => <TwoLines clip={180} under={row.eventTitle}>{row.outletName}</TwoLines>} />
       <Column
         label="What happened"
         render={(row) => <TwoLines under={row.staffName}>{row.message}</TwoLines>}
