@@ -1,14 +1,21 @@
 import { outletRecords, venueRecords } from '@arena/shared';
 import { expect, expectAccessible, test } from './support';
 
-test('a console form shows refusals in place, guards unsaved work, and never overwrites a colleague', async ({ demo, openConsole }) => {
+test('a console form shows refusals in place, guards unsaved work, and never overwrites a colleague', async ({
+  demo,
+  openConsole,
+}) => {
   const { editor } = demo;
-  const venue = await editor.call(venueRecords.create, { body: { name: 'Quayside Rink', lat: 55, lng: -1.6 } });
+  const venue = await editor.call(venueRecords.create, {
+    body: { name: 'Quayside Rink', lat: 55, lng: -1.6 },
+  });
   const create = { body: { venueId: venue.id, name: 'Dock Bar', laneCode: 'D' } };
   const dockBar = await editor.call(outletRecords.create, create);
   const page = await openConsole({ path: '#/outlets/create' });
   const press = (name: string, within = page) => within.getByRole('button', { name, exact: true }).click();
-  const [name, lane] = ['Name', 'Lane'].map((label) => page.getByRole('textbox', { name: label, exact: true }));
+  const [name, lane] = ['Name', 'Lane'].map((label) =>
+    page.getByRole('textbox', { name: label, exact: true }),
+  );
 
   await press('Save');
   await expect(name).toHaveAccessibleDescription('This is required.');

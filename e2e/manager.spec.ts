@@ -18,7 +18,10 @@ async function signIn(page: Page, { email, password }) {
   await press(page, 'Sign in');
 }
 
-test('a fan is refused, and an editor signs in to the page that was asked for', async ({ demo, openConsole }) => {
+test('a fan is refused, and an editor signs in to the page that was asked for', async ({
+  demo,
+  openConsole,
+}) => {
   const page = await openConsole({ as: null, path: '#/people' });
   const elsewhere: string[] = [];
   page.on('request', (request) => request.url().startsWith(demo.url) || elsewhere.push(request.url()));
@@ -41,7 +44,10 @@ test('a fan is refused, and an editor signs in to the page that was asked for', 
   expect(elsewhere).toEqual([]);
 });
 
-test('an editor grants credit, refunds part of an order, and exports a report that agrees', async ({ demo, openConsole }) => {
+test('an editor grants credit, refunds part of an order, and exports a report that agrees', async ({
+  demo,
+  openConsole,
+}) => {
   const fan = await demo.newFan({ displayName: 'Morgan Vale' });
   const page = await openConsole({ path: '#/people' });
   const dialog = page.getByRole('dialog');
@@ -90,7 +96,9 @@ test('an editor grants credit, refunds part of an order, and exports a report th
     expect((await fan.call(getProfile)).creditPence).toBe(150);
 
     await goTo(page, 'Audit log');
-    await expect(page.getByRole('row', { name: new RegExp(`${order.orderCode}.*Spilt at the counter`) })).toBeVisible();
+    await expect(
+      page.getByRole('row', { name: new RegExp(`${order.orderCode}.*Spilt at the counter`) }),
+    ).toBeVisible();
   });
 
   await test.step('the live figures, the report, its CSV and the books agree', async () => {

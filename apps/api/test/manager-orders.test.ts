@@ -59,15 +59,27 @@ const failRefundOf = async (order) => {
     .where('orderId', '=', order.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await t.db.updateTable('sandboxRefunds').set({ status: 'failed' }).where('ref', '=', processorRef).execute();
+  await t.db
+    .updateTable('sandboxRefunds')
+    .set({ status: 'failed' })
+    .where('ref', '=', processorRef)
+    .execute();
 };
 
 /** The processor took the money although the checkout had been cancelled. */
 async function strayCapture({ night, drink }) {
   const checkout = await checkOut(t, await t.person(), night, [drink]);
   await pay(t, checkout, 'decline');
-  const { paymentRef } = await t.db.selectFrom('checkouts').selectAll().where('id', '=', checkout.id).executeTakeFirst();
-  await t.db.updateTable('sandboxPayments').set({ status: 'captured' }).where('ref', '=', paymentRef).execute();
+  const { paymentRef } = await t.db
+    .selectFrom('checkouts')
+    .selectAll()
+    .where('id', '=', checkout.id)
+    .executeTakeFirst();
+  await t.db
+    .updateTable('sandboxPayments')
+    .set({ status: 'captured' })
+    .where('ref', '=', paymentRef)
+    .execute();
   await refundStrayCapture(t.arena, checkout.id, 700);
   return paymentRef;
 }
@@ -136,7 +148,9 @@ describe('orders', () => {
     await move(toKeep, 'ready');
     const waiting = () => find({ eventId: event.id, uncollected: 'true' });
     const keep = (...orders) =>
-      editor.call(keepUncollected, { body: { orderIds: orders.map(({ id }) => id), reason: 'Made, and thrown away' } });
+      editor.call(keepUncollected, {
+        body: { orderIds: orders.map(({ id }) => id), reason: 'Made, and thrown away' },
+      });
 
     expect(await waiting()).toEqual([]);
     expect(await keep(toKeep)).toEqual({ kept: 0 });
@@ -167,7 +181,9 @@ test('a failed refund is listed until a retry returns it, and so is a payment fo
   const paymentRef = await strayCapture(tonight);
 
   const unsettled = await list({ unsettled: 'true' });
-  expect(unsettled).toMatchObject([{ orderCode: spilt.orderCode, state: 'failed', buyerEmail: spilt.fan.email }]);
+  expect(unsettled).toMatchObject([
+    { orderCode: spilt.orderCode, state: 'failed', buyerEmail: spilt.fan.email },
+  ]);
   expect((await glance()).failedRefunds).toBe(1);
   await editor.call(retryFailedRefund, { params: { id: unsettled[0].id } });
   expect(await list({ unsettled: 'true' })).toEqual([]);
@@ -186,15 +202,22 @@ describe('at a glance', () => {
 
     const figures = await glance();
     expect(figures).toMatchObject({ cardPence: 2300, creditPence: 500, refundedPence: 700, paidOrders: 4 });
-    expect(figures.byState.filter(({ orders }) => orders).map(({ state, orders }) => `${orders} ${state}`)).toEqual(
-      ['1 pending_payment', '1 paid', '1 ready', '1 collected', '1 refunded'],
-    );
+    expect(
+      figures.byState.filter(({ orders }) => orders).map(({ state, orders }) => `${orders} ${state}`),
+    ).toEqual(['1 pending_payment', '1 paid', '1 ready', '1 collected', '1 refunded']);
     expect(figures.quarters.slice(-2)).toEqual([
       { from: '2027-01-09T17:00:00+00:00', pence: 1300 },
       { from: '2027-01-09T17:15:00+00:00', pence: 2200 },
     ]);
     expect(figures.lanes).toMatchObject([
-      { name: 'Main Bar', toMake: 1, late: 0, ready: 1, takingsPence: 1300, slots: [{ taken: 0 }, { taken: 3 }] },
+      {
+        name: 'Main Bar',
+        toMake: 1,
+        late: 0,
+        ready: 1,
+        takingsPence: 1300,
+        slots: [{ taken: 0 }, { taken: 3 }],
+      },
       { name: 'Merch Stall', toMake: 0, collected: 1, takingsPence: 1500 },
     ]);
     t.clock.set('2027-01-09T21:01:00Z');
@@ -203,11 +226,19 @@ describe('at a glance', () => {
 
   test('opens on the published event nearest to now', async () => {
     const on = (day, status = 'published') => ({
-      event: { status, doorsAt: `${day}T18:00:00Z`, startsAt: `${day}T19:00:00Z`, endsAt: `${day}T23:00:00Z` },
+      event: {
+        status,
+        doorsAt: `${day}T18:00:00Z`,
+        startsAt: `${day}T19:00:00Z`,
+        endsAt: `${day}T23:00:00Z`,
+      },
     });
     const [friday, sunday] = [await evening(on('2027-03-05')), await evening(on('2027-03-07'))];
     await evening(on('2027-03-06', 'draft'));
-    const nearestAt = async (time) => (t.clock.set(time), (await friday.editor.call(getNearestEvent)).eventId);
+    const nearestAt = async (time) => (
+      t.clock.set(time),
+      (await friday.editor.call(getNearestEvent)).eventId
+    );
 
     expect(await nearestAt('2027-03-05T20:00:00Z')).toBe(friday.event.id);
     expect(await nearestAt('2027-03-06T09:00:00Z')).toBe(friday.event.id);
@@ -224,9 +255,21 @@ describe('the report', () => {
       eventId: event.id,
       title: '10% off food',
       validUntil: event.endsAt,
-      rule: JSON.stringify({ kind: 'percent', percent: 10, items: { menuItemIds: [], categories: ['food'] }, minimumSpendPence: 0, includeAgeRestricted: false }),
+      rule: JSON.stringify({
+        kind: 'percent',
+        percent: 10,
+        items: { menuItemIds: [], categories: ['food'] },
+        minimumSpendPence: 0,
+        includeAgeRestricted: false,
+      }),
     });
-    const mixed = await order([[drink, 3], [hotDog, 3]], 333);
+    const mixed = await order(
+      [
+        [drink, 3],
+        [hotDog, 3],
+      ],
+      333,
+    );
     await refund(mixed, oneOf(mixed, 'Hot dog'));
     await order([shirt]);
     const bounced = await order([drink]);
@@ -234,11 +277,23 @@ describe('the report', () => {
     await failRefundOf(bounced);
     await strayCapture(tonight);
     await checkOut(t, await t.person(), night, [shirt]);
-    await t.db.updateTable('menuItems').set({ name: 'Renamed', vatPercent: 0 }).where('id', '=', hotDog.id).execute();
+    await t.db
+      .updateTable('menuItems')
+      .set({ name: 'Renamed', vatPercent: 0 })
+      .where('id', '=', hotDog.id)
+      .execute();
 
     const { total, byOutlet, byItem, byVatRate, payments, difference } = await report();
-    expect(total).toMatchObject({ qty: 8, refundedQty: 2, grossPence: 5200, discountPence: 90, netPence: 4140 });
-    expect(total.grossPence - total.discountPence - total.refundedPence).toBe(total.cardPence + total.creditPence);
+    expect(total).toMatchObject({
+      qty: 8,
+      refundedQty: 2,
+      grossPence: 5200,
+      discountPence: 90,
+      netPence: 4140,
+    });
+    expect(total.grossPence - total.discountPence - total.refundedPence).toBe(
+      total.cardPence + total.creditPence,
+    );
     expect(byOutlet).toMatchObject([
       { outletName: 'Main Bar', netPence: 2640, discountPence: 90, refundedPence: 970 },
       { outletName: 'Merch Stall', netPence: 1500, cardPence: 1500 },
@@ -253,8 +308,14 @@ describe('the report', () => {
       { vatPercent: 5, netPence: 540, vatPence: 26 },
     ]);
 
-    const checkouts = await t.db.selectFrom('checkouts').selectAll().where('eventId', '=', event.id).execute();
-    const statement = await t.arena.processor.statement(checkouts.flatMap(({ paymentRef }) => paymentRef ?? []));
+    const checkouts = await t.db
+      .selectFrom('checkouts')
+      .selectAll()
+      .where('eventId', '=', event.id)
+      .execute();
+    const statement = await t.arena.processor.statement(
+      checkouts.flatMap(({ paymentRef }) => paymentRef ?? []),
+    );
     expect(payments).toMatchObject({
       cardHeldPence: sumOf(statement, (line) => line.capturedPence - line.refundedPence),
       cardStrayPence: 700,
@@ -278,7 +339,11 @@ describe('the report', () => {
 
     const rows = Papa.parse(await editor.send({ url }), { header: true, skipEmptyLines: true }).data;
     expect(rows[0]).toMatchObject({ Event: `'@Home, "live"`, Section: 'Total', Net: '6.55', VAT: '1.09' });
-    expect(rows.find((row) => row.Section === 'Item')).toMatchObject({ Item: "'=1+1", Sold: '1', Card: '6.55' });
+    expect(rows.find((row) => row.Section === 'Item')).toMatchObject({
+      Item: "'=1+1",
+      Sold: '1',
+      Card: '6.55',
+    });
     expect(rows.at(-1)).toMatchObject({ Section: 'Sales less payments', Card: '0', Credit: '0' });
     expect((await refusalOf(fan.send({ url }))).status).toBe(403);
     expect((await refusalOf(editor.send({ url: url.replace(event.id, randomUUID()) }))).status).toBe(404);

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { changeCredit, listAuditEntries, listCreditHistory, listLedgerEntries, personRecords } from '@arena/shared';
+import {
+  changeCredit,
+  listAuditEntries,
+  listCreditHistory,
+  listLedgerEntries,
+  personRecords,
+} from '@arena/shared';
 import { describe, expect, test } from 'vitest';
 import { serverUrl } from './support/databases';
 import { refusalOf, useArena } from './support/harness';
@@ -63,10 +69,18 @@ describe('roles', () => {
     const [editor, staff] = [await t.person('editor'), await t.person('lane_staff', { outletIds: [bar.id] })];
     const params = { id: staff.id };
 
-    expect((await refusalOf(setRole(editor, staff, 'lane_staff', [randomUUID()]))).fields).toHaveProperty('outletIds');
-    const stale = editor.call(personRecords.update, { params, body: { role: 'editor', outletIds: [], version: 0 } });
+    expect((await refusalOf(setRole(editor, staff, 'lane_staff', [randomUUID()]))).fields).toHaveProperty(
+      'outletIds',
+    );
+    const stale = editor.call(personRecords.update, {
+      params,
+      body: { role: 'editor', outletIds: [], version: 0 },
+    });
     expect((await refusalOf(stale)).code).toBe('changed_meanwhile');
-    expect(await editor.call(personRecords.read, { params })).toMatchObject({ role: 'lane_staff', outletIds: [bar.id] });
+    expect(await editor.call(personRecords.read, { params })).toMatchObject({
+      role: 'lane_staff',
+      outletIds: [bar.id],
+    });
     expect(await logOf(editor, staff)).toEqual([]);
   });
 
@@ -81,7 +95,9 @@ describe('roles', () => {
     for (let round = 0; round < 5; round++) {
       const editors = await onlyEditors(4);
       await Promise.allSettled(editors.map((editor) => setRole(editor, editor, 'visitor')));
-      expect(await t.db.selectFrom('users').select('id').where('role', '=', 'editor').execute()).toHaveLength(1);
+      expect(await t.db.selectFrom('users').select('id').where('role', '=', 'editor').execute()).toHaveLength(
+        1,
+      );
     }
   });
 });
@@ -153,7 +169,8 @@ describe('credit', () => {
 
   test('bad amounts, a missing reason and an unknown person are refused', async () => {
     const { fan, change } = await account();
-    for (const amount of [0, -500, 1.5, 100_001]) expect((await refusalOf(change('grant', amount))).status).toBe(400);
+    for (const amount of [0, -500, 1.5, 100_001])
+      expect((await refusalOf(change('grant', amount))).status).toBe(400);
     expect((await refusalOf(change('grant', 100, { reason: ' ' }))).fields).toHaveProperty('reason');
     expect((await refusalOf(change('grant', 100, {}, randomUUID()))).status).toBe(404);
     expect(await creditOf(t, fan)).toBe(0);

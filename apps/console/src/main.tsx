@@ -1,11 +1,23 @@
+import { CssBaseline, ThemeProvider } from '@mui/material';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { lazy, Suspense } from 'react';
 import { createRoot } from 'react-dom/client';
-import { catalogueArea } from './catalogue';
-import { StaffConsole } from './frame/shell/StaffConsole';
-import { managerArea } from './manager';
-import { nightArea } from './night';
-import { offersArea } from './offers';
-import { quizArea } from './quiz';
+import { Waiting } from './frame/parts/Loaded';
+import { queryClient } from './frame/server/client';
+import { FrontDoor } from './frame/shell/FrontDoor';
+import { theme } from './frame/shell/theme';
 
-const AREAS = [nightArea, catalogueArea, offersArea, quizArea, managerArea];
+// The sign-in page does not wait for react-admin, which loads behind it.
+const loadingAreas = import('./AllAreas');
+const AllAreas = lazy(() => loadingAreas);
 
-createRoot(document.getElementById('root')!).render(<StaffConsole areas={AREAS} />);
+createRoot(document.getElementById('root')!).render(
+  <ThemeProvider theme={theme}>
+    <CssBaseline enableColorScheme />
+    <QueryClientProvider client={queryClient}>
+      <Suspense fallback={<Waiting />}>
+        <FrontDoor>{(editor) => <AllAreas editor={editor} />}</FrontDoor>
+      </Suspense>
+    </QueryClientProvider>
+  </ThemeProvider>,
+);

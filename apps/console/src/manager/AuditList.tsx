@@ -33,7 +33,11 @@ export function AuditList(): ReactElement {
       rowLink={(entry) => subjectPage(entry as AuditEntry)}
     >
       <Column label="When" sx={{ whiteSpace: 'nowrap' }} render={({ at }) => showUkTime(at)} />
-      <Column label="Who" sx={{ minWidth: 160 }} render={({ actorName }) => actorName ?? 'The system, or a deleted account'} />
+      <Column
+        label="Who"
+        sx={{ minWidth: 160 }}
+        render={({ actorName }) => actorName ?? 'The system, or a deleted account'}
+      />
       <Column
         label="Kind"
         render={({ action }) => <Tag tone={KINDS[action].tone}>{KINDS[action].name}</Tag>}

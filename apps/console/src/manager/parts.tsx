@@ -74,7 +74,11 @@ export const Buyer = ({
   of,
 }: {
   of: { buyerName: string | null; buyerEmail: string | null };
-}): ReactElement => <TwoLines clip={220} under={of.buyerEmail}>{of.buyerName ?? 'Deleted account'}</TwoLines>;
+}): ReactElement => (
+  <TwoLines clip={220} under={of.buyerEmail}>
+    {of.buyerName ?? 'Deleted account'}
+  </TwoLines>
+);
 
 /** A wide column and a narrow one, which stack on a small screen. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {

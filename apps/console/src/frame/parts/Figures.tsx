@@ -24,9 +24,13 @@ export function Figure({ label, value, note, tone }: FigureProps): ReactElement 
         {label}
       </Typography>
       <Typography
-        sx={{ ...typeScale.title,
- // A sold-out night's takings have six figures.
- fontSize: `min(${typeScale.title.fontSize}px, 14cqi)`, color: palette[tone ?? 'headline'], fontVariantNumeric: 'tabular-nums' }}
+        sx={{
+          ...typeScale.title,
+          // A sold-out night's takings have six figures.
+          fontSize: `min(${typeScale.title.fontSize}px, 14cqi)`,
+          color: palette[tone ?? 'headline'],
+          fontVariantNumeric: 'tabular-nums',
+        }}
       >
         {value}
       </Typography>

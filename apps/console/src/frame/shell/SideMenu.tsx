@@ -24,7 +24,11 @@ const ENTRY = {
 export function SideMenu({ entries, editor }: { entries: MenuEntry[]; editor: Profile }): ReactElement {
   const groups = MENU_GROUPS.filter((group) => entries.some((entry) => entry.group === group));
   return (
-    <Stack component="nav" aria-label="Console" sx={{ position: 'sticky', top: 0, width: 224, height: '100vh', bgcolor: palette.card }}>
+    <Stack
+      component="nav"
+      aria-label="Console"
+      sx={{ position: 'sticky', top: 0, width: 224, height: '100vh', bgcolor: palette.card }}
+    >
       <Box sx={{ px: 2.5, pt: 2.5, pb: 1 }}>
         <Brand />
       </Box>

@@ -1,15 +1,20 @@
 import type { Profile } from '@arena/shared';
-import { Button, CssBaseline, ThemeProvider } from '@mui/material';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { Box, Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
-import { Admin, CustomRoutes, memoryStore, Resource, type LayoutProps } from 'react-admin';
+import {
+  Admin,
+  CustomRoutes,
+  memoryStore,
+  Resource,
+  useResourceDefinitions,
+  type LayoutProps,
+} from 'react-admin';
 import { Navigate, Route } from 'react-router-dom';
 import type { ConsoleArea } from '../area';
 import { NothingHere } from '../parts/NothingHere';
 import { Page } from '../parts/Page';
 import { queryClient } from '../server/client';
 import { dataProvider } from '../server/data-provider';
-import { FrontDoor } from './FrontDoor';
 import { Shell } from './Shell';
 import { SideMenu } from './SideMenu';
 import { theme } from './theme';
@@ -20,18 +25,38 @@ const listSettings = memoryStore();
 function NoSuchPage(): ReactElement {
   return (
     <Page title="Page not found">
-      <NothingHere title="There is nothing at this address" action={<Button href="#/">Go to Tonight</Button>}>
+      <NothingHere
+        title="There is nothing at this address"
+        action={<Button href="#/">See tonight at a glance</Button>}
+      >
         The link may be out of date.
       </NothingHere>
     </Page>
   );
 }
 
-function Areas({ areas, editor }: { areas: ConsoleArea[]; editor: Profile }): ReactElement {
+function Broken(): ReactElement {
+  return (
+    <Box component="main" sx={{ maxWidth: 560, mx: 'auto', mt: '20vh' }}>
+      <NothingHere
+        title="This page could not be shown"
+        action={<Button onClick={() => location.reload()}>Reload</Button>}
+      >
+        The connection may have dropped, or the console may have been updated since you opened it.
+      </NothingHere>
+    </Box>
+  );
+}
+
+const ToTonight = (): ReactElement => <Navigate to="/tonight" replace />;
+
+export function StaffConsole({ areas, editor }: { areas: ConsoleArea[]; editor: Profile }): ReactElement {
   const [layout] = useState(() => {
     const menu = <SideMenu entries={areas.flatMap((area) => area.menu)} editor={editor} />;
     return function ConsoleLayout({ children }: LayoutProps) {
-      return <Shell menu={menu}>{children}</Shell>;
+      // Resources are registered after the first render, and pages look theirs up.
+      const isReady = Object.keys(useResourceDefinitions()).length > 0;
+      return <Shell menu={menu}>{isReady && children}</Shell>;
     };
   });
   return (
@@ -40,6 +65,7 @@ function Areas({ areas, editor }: { areas: ConsoleArea[]; editor: Profile }): Re
       {...{ dataProvider, queryClient, layout, theme }}
       darkTheme={null}
       store={listSettings}
+      error={Broken}
       catchAll={NoSuchPage}
       dashboard={ToTonight}
     >
@@ -64,18 +90,5 @@ function Areas({ areas, editor }: { areas: ConsoleArea[]; editor: Profile }): Re
           ))}
       </CustomRoutes>
     </Admin>
-  );
-}
-
-const ToTonight = (): ReactElement => <Navigate to="/tonight" replace />;
-
-export function StaffConsole({ areas }: { areas: ConsoleArea[] }): ReactElement {
-  return (
-    <ThemeProvider theme={theme}>
-      <CssBaseline enableColorScheme />
-      <QueryClientProvider client={queryClient}>
-        <FrontDoor>{(editor) => <Areas areas={areas} editor={editor} />}</FrontDoor>
-      </QueryClientProvider>
-    </ThemeProvider>
   );
 }

@@ -122,7 +122,9 @@ export const theme = createTheme({
       styleOverrides: { root: { '& .RaDataTable-headerCell': { backgroundColor: 'transparent' } } },
     },
     RaFilterForm: {
-      styleOverrides: { root: { padding: 0, minHeight: 0, marginTop: -8, '& .RaFilterFormInput-spacer': { width: 8 } } },
+      styleOverrides: {
+        root: { padding: 0, minHeight: 0, marginTop: -8, '& .RaFilterFormInput-spacer': { width: 8 } },
+      },
     },
     RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
   },

@@ -24,7 +24,11 @@ export const orderColumns = ({ withBuyer = true } = {}): ReactElement => (
     {withBuyer && <Column label="Fan" render={(order) => <Buyer of={order} />} />}
     <Column
       label="Outlet"
-      render={(order) => <TwoLines clip={240} under={order.eventTitle}>{order.outletName}</TwoLines>}
+      render={(order) => (
+        <TwoLines clip={240} under={order.eventTitle}>
+          {order.outletName}
+        </TwoLines>
+      )}
     />
     <Column label="State" render={({ state }) => <StateTag state={state} />} />
     <Column

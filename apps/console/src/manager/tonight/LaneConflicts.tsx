@@ -41,7 +41,14 @@ const TABLE = {
           </TwoLines>
         )}
       />
-      <Column label="Lane" render={(row) => <TwoLines clip={180} under={row.eventTitle}>{row.outletName}</TwoLines>} />
+      <Column
+        label="Lane"
+        render={(row) => (
+          <TwoLines clip={180} under={row.eventTitle}>
+            {row.outletName}
+          </TwoLines>
+        )}
+      />
       <Column
         label="What happened"
         render={(row) => <TwoLines under={row.staffName}>{row.message}</TwoLines>}
