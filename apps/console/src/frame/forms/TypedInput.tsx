@@ -2,7 +2,7 @@ import { TextField, type TextFieldProps } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { useInput } from 'react-admin';
 
-export interface TypedInputProps {
+export interface TypedInputProps extends Pick<TextFieldProps, 'sx'> {
   source: string;
   label: string;
   helperText?: string;
