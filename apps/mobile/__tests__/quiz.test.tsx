@@ -15,8 +15,10 @@ const LOBBY = `quiz/${QUIZ.id}`;
 const params = { id: QUIZ.id };
 const WAIT = { timeout: 10_000 };
 const see = (text) => screen.findByText(text, {}, WAIT);
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, WAIT));
+async function press(name) {
+  const button = await screen.findByRole('button', { name, disabled: false }, WAIT);
+  await act(async () => fireEvent.press(button));
+}
 
 test('a guest sees the prize and the terms, and is asked to sign in', async () => {
   await openApp(LOBBY, { role: null });
