@@ -69,6 +69,11 @@ test('a card’s summary ends on a whole word, with no marks', () => {
   expect(openingWords('## Big news\n\nOrder **ahead** tonight', 22)).toBe('Big news Order ahead…');
 });
 
+test('a paragraph made of thousands of marks stays as typed, and the rest is still formatted', () => {
+  const marks = '[a]('.repeat(4000);
+  expect(spansOf(`${marks}\n\n**b**`)).toEqual([{ text: marks }, { text: 'b', bold: true }]);
+});
+
 test('any jumble of marks can be read, however deep', () => {
   expect(spansOf(`${'>'.repeat(19_000)} deep`).at(-1).text).toContain('deep');
   const mark = fc.constantFrom(...'*_~`[]()<>!#|-\\\n :1.a', 'javascript:', 'https://a.example', '- [ ] ');

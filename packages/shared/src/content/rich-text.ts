@@ -22,6 +22,16 @@ type Style = Omit<TextSpan, 'text'>;
 type Piece = TextSpan | Extract<TextBlock, { kind: 'picture' }>;
 
 const DEEPEST = 6;
+const MOST_MARKS = 80;
+
+// Matching marks up takes time that grows with the cube of their number, so a paragraph of little else stays as typed.
+class BoundedLexer extends Lexer {
+  override inlineTokens(source: string, tokens: Token[] = []): Token[] {
+    if ((source.match(/[*_~`[<]/g)?.length ?? 0) <= MOST_MARKS) return super.inlineTokens(source, tokens);
+    tokens.push({ type: 'text', raw: source, text: source });
+    return tokens;
+  }
+}
 
 export const isSafeLink = (href: string): boolean =>
   webAddress.safeParse(href).success || /^(mailto:[^\s@]+@[^\s@]+|tel:\+?[\d-]+)$/i.test(href);
@@ -101,7 +111,7 @@ function blocksOf(tokens: Token[], depth: number): TextBlock[] {
  */
 export function readRichText(markdown: string): TextBlock[] {
   try {
-    return blocksOf(Lexer.lex(markdown, { gfm: true, breaks: true }), 0);
+    return blocksOf(new BoundedLexer({ gfm: true, breaks: true }).lex(markdown), 0);
   } catch {
     // Thousands of nested quotes overflow the stack.
     return asTyped(markdown);
