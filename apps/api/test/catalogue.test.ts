@@ -240,10 +240,9 @@ describe('slots in bulk', () => {
   test('they are added together, and deleted all or none', async () => {
     await buy(t, fan, night, [night.drink]);
     const outletIds = [night.bar.id, night.stall.id];
-    await editor.call(addSlots, {
-      params,
-      body: { outletIds, name: 'Encore', startsAt: '2027-01-09T22:30:00Z', capacity: 9 },
-    });
+    const body = { outletIds, name: 'Encore', startsAt: '2027-01-09T22:30:00Z', capacity: 9 };
+    await editor.call(addSlots, { params, body });
+    expect((await refusalOf(editor.call(addSlots, { params, body }))).fields).toHaveProperty('startsAt');
     const slotIds = (await slotsAt(night.bar)).map(({ id }) => id);
     expect((await refusalOf(editor.call(removeSlots, { params, body: { slotIds } }))).message).toContain(
       '“Interval”',

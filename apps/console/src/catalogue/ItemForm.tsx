@@ -77,17 +77,19 @@ export const ItemForm = (): ReactElement => (
     <Basics />
     <FoodFacts />
     <Panel title="Selling">
-      <BooleanInput
-        source="available"
-        label="Available"
-        helperText="Off shows it as sold out at every event"
-      />
-      <BooleanInput
-        source="everyEvent"
-        label="Sold at every event"
-        helperText="Turn this off for a band’s shirts, then put them on sale from their concert’s page"
-      />
-      <BooleanInput source="ageRestricted" label="18 and over" helperText="Applies to all of its sizes" />
+      <FieldRow>
+        <BooleanInput
+          source="available"
+          label="Available"
+          helperText="Off shows it as sold out at every event"
+        />
+        <BooleanInput
+          source="everyEvent"
+          label="Sold at every event"
+          helperText="Turn this off for a band’s shirts, then put them on sale from their concert’s page"
+        />
+        <BooleanInput source="ageRestricted" label="18 and over" helperText="Applies to all of its sizes" />
+      </FieldRow>
     </Panel>
   </RecordForm>
 );

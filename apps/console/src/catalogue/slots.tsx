@@ -18,6 +18,7 @@ export const SlotList = (): ReactElement => (
     <DataTable.Col<SlotRecord>
       source="startsAt"
       label="Starts"
+      sx={{ whiteSpace: 'nowrap' }}
       render={(slot) => showInZone(slot.startsAt, slot.timeZone)}
     />
     <DataTable.Col source="name" />

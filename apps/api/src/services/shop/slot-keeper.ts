@@ -30,6 +30,15 @@ export function requireRoom(slot: { taken: number }, capacity: number, which = '
   }
 }
 
+async function refuseRepeat(tx: Arena, { eventId, outletId, startsAt }: SlotInput): Promise<void> {
+  const same = await tx.db
+    .selectFrom('slots')
+    .select('id')
+    .where((eb) => eb.and({ eventId, outletId, startsAt, retired: false }))
+    .executeTakeFirst();
+  if (same) throw badField('startsAt', 'There is already a slot at that time.');
+}
+
 /** Wakes the fans' and the lanes' screens, which show each slot's present name and time. */
 export function announceTimetable(tx: Arena, eventId: string, outletIds: string[]): void {
   tx.changes.announce(topics.edited);
@@ -66,6 +75,7 @@ export const slotKeeper = recordKeeper<'slots', SlotInput, SlotRecord>({
       throw badField('outletId', "Choose an outlet at the event's venue.");
     if (before?.startsAt !== input.startsAt) requireNearEvent(event, input.startsAt, 'startsAt');
     if (before) requireRoom(before, input.capacity);
+    else await refuseRepeat(tx, input);
   },
   async afterSave(tx, { input, before }) {
     if (before && (before.startsAt !== input.startsAt || before.name !== input.name))

@@ -14,7 +14,7 @@ import type { Wizard } from './use-menu-import';
 const LABELS = {
   ...MENU_COLUMNS,
   ageRestricted: 'Alcohol or age restricted',
-  sectionList: 'Section, if that is blank',
+  sectionList: 'Fallback section',
 };
 const NEEDED: MenuColumn[] = ['name', 'price'];
 const GRID = { display: 'grid', gap: 2, gridTemplateColumns: 'repeat(auto-fill, minmax(220px, 1fr))' };

@@ -1,5 +1,5 @@
 import { Alert, Button, Stack, Step, StepLabel, Stepper } from '@mui/material';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Link } from 'react-router-dom';
 import { Page } from '../../frame';
 import { ColumnsStep } from './ColumnsStep';
@@ -41,6 +41,9 @@ function CurrentStep({ wizard }: { wizard: Wizard }): ReactElement {
 export default function MenuImport(): ReactElement {
   const wizard = useMenuImport();
   const { stage } = wizard;
+  useEffect(() => {
+    window.scrollTo(0, 0);
+  }, [stage.step]);
   return (
     <Page
       title="Import a menu"
