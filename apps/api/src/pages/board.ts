@@ -17,27 +17,33 @@ h2 { display: flex; justify-content: space-between; font-size: max(13px, 3.6vmin
 h2 span { color: ${palette.meta}; text-transform: none; letter-spacing: 0; white-space: nowrap; }
 ul { flex: 1; min-height: 0; margin: 0; padding: 0; list-style: none; display: grid; align-content: start; gap: ${gap.tight}px; grid-template-columns: repeat(auto-fill, minmax(4.8em, 1fr)); grid-auto-rows: 1.6em; overflow: hidden; font-weight: 700; }
 li { display: grid; place-items: center; border-radius: ${corner.card}px; white-space: nowrap; }
-#ready { font-size: 7.5vmin; color: ${palette.headline}; }
+#ready { font-size: max(16px, 7.5vmin * var(--scale, 1)); color: ${palette.headline}; }
 #ready li { background: ${tint(palette.good)}; }
 #ready .fresh { background: ${palette.good}; color: ${palette.ground}; }
-#preparing { font-size: 3.8vmin; }
+#preparing { font-size: max(13px, 4vmin * var(--scale, 1)); }
 #preparing li { background: ${palette.chip}; }
 .none { color: ${palette.meta}; font-size: max(14px, 3.6vmin); }
 #lost { font-size: max(14px, 3vmin); }
 `;
 
-// A list that does not fit is shown a page at a time. A code is lit for its first few seconds.
+// A list that does not fit gets smaller, and then is shown a page at a time. A code is lit for its first few seconds.
 const SCRIPT = `
 const [PAGE_MS, FRESH_MS, RETRY_MS, PACE_MS, GIVE_UP_MS] = [7000, 15000, 3000, 300, 35000];
+const SCALES = [1, 0.85, 0.7, 0.55];
 const byId = (id) => document.getElementById(id);
 let [board, readySince, seen] = [null, new Map(), ''];
+
+function room(list, scale) {
+  list.style.setProperty('--scale', scale);
+  const { gridTemplateColumns, gridAutoRows, rowGap } = getComputedStyle(list);
+  const rows = Math.floor((list.clientHeight + parseFloat(rowGap)) / (parseFloat(gridAutoRows) + parseFloat(rowGap)));
+  return Math.max(1, rows) * gridTemplateColumns.split(' ').length;
+}
 
 function drawList(id) {
   const [list, codes] = [byId(id), board[id]];
   list.previousElementSibling.hidden = codes.length > 0;
-  const { gridTemplateColumns, gridAutoRows, rowGap } = getComputedStyle(list);
-  const rows = Math.floor((list.clientHeight + parseFloat(rowGap)) / (parseFloat(gridAutoRows) + parseFloat(rowGap)));
-  const fits = Math.max(1, rows) * gridTemplateColumns.split(' ').length;
+  const fits = room(list, SCALES.find((scale) => room(list, scale) >= codes.length) ?? SCALES.at(-1));
   const pages = Math.max(1, Math.ceil(codes.length / fits));
   const page = Math.floor(Date.now() / PAGE_MS) % pages;
   byId(id + '-page').textContent = pages > 1 ? page + 1 + ' of ' + pages : '';

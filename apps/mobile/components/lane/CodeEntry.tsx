@@ -40,6 +40,13 @@ function ScanSheet({ onClose }: { onClose: () => void }): ReactNode {
 export function CodeEntry(): ReactNode {
   const search = useCounter((state) => state.search);
   const [scanning, setScanning] = useState(false);
+  // Typing on after a whole code starts the next one, as a hand-held scanner does.
+  const type = (text: string): void =>
+    searchFor(
+      tidyCode(search).length === COLLECTION_CODE_LENGTH && text.startsWith(search)
+        ? text.slice(search.length).trim() || search
+        : text,
+    );
   const scan = (): void => {
     Keyboard.dismiss();
     setScanning(true);
@@ -53,12 +60,11 @@ export function CodeEntry(): ReactNode {
           icon="search"
           placeholder="Collection code"
           value={search}
-          onChangeText={searchFor}
+          onChangeText={type}
           maxLength={20}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          selectTextOnFocus
           returnKeyType="search"
           end={
             search !== '' && (

@@ -1,9 +1,12 @@
 import { tidyCode } from '@arena/shared';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLaneOrders } from '../../stores/lane/orders';
 import { followQueue, refreshQueue, useLink, useQueue } from '../../stores/lane/queue';
 import type { Station } from '../../stores/lane/station';
 import { useCounter } from '../../stores/lane/work';
+import { gap } from '../../theme';
 import { Column, Loaded, Screen } from '..';
 import { CodeEntry } from './CodeEntry';
 import { IdCheckSheet } from './IdCheckSheet';
@@ -18,8 +21,8 @@ function Queue({ station }: { station: Station }): ReactNode {
   const idCheckOrderId = useCounter((state) => state.idCheckOrderId);
   const idCheck = orders.find(({ id }) => id === idCheckOrderId);
   return (
-    <Column grow>
-      <LaneNotices station={station} />
+    <Column grow style={styles.queue}>
+      <LaneNotices station={station} atCounter={code !== ''} />
       <CodeEntry />
       {code !== '' && <SearchResults lane={station.lane} code={code} orders={orders} />}
       <QueuePiles orders={orders} hidden={code !== ''} />
@@ -32,6 +35,8 @@ function Queue({ station }: { station: Station }): ReactNode {
 export function LaneCounter({ station }: { station: Station }): ReactNode {
   const data = useQueue((state) => state.copy ?? undefined);
   const failure = useLink((state) => state.failure);
+  // The queue stops when the device sleeps.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => followQueue(station.lane), [station.lane]);
   return (
     <Screen scroll={false} wide>
@@ -41,3 +46,5 @@ export function LaneCounter({ station }: { station: Station }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ queue: { marginTop: -gap.base } });

@@ -1,5 +1,6 @@
 import { atSameOffset, LIMITS, MINUTE_MS, showClock, type LaneConflict, type LaneRef } from '@arena/shared';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useServerNow } from '../../hooks/useServerNow';
 import { OFFLINE_TEXT } from '../../stores/frame/failure';
@@ -9,6 +10,7 @@ import { acknowledgeConflict, setPaused } from '../../stores/lane/outlet';
 import { refreshQueue, useLink, useQueue } from '../../stores/lane/queue';
 import type { Station } from '../../stores/lane/station';
 import { useProfile } from '../../stores/session';
+import { gap } from '../../theme';
 import { counted, showAge } from '../../utils/wording';
 import { FailureNotice, Notice } from '..';
 
@@ -77,14 +79,24 @@ function Paused({ lane }: { lane: LaneRef }): ReactNode {
   );
 }
 
-export function LaneNotices({ station }: { station: Station }): ReactNode {
+/** With a fan at the counter, only the connection matters, and their order needs the room. */
+export function LaneNotices({ station, atCounter }: { station: Station; atCounter: boolean }): ReactNode {
   const head = useQueue((state) => state.copy?.head);
   return (
-    <>
+    <ScrollView style={styles.room} contentContainerStyle={styles.notices}>
       <Connection station={station} />
-      <Conflicts lane={station.lane} conflicts={head?.conflicts ?? []} />
-      <Returned />
-      {head?.paused && <Paused lane={station.lane} />}
-    </>
+      {!atCounter && (
+        <>
+          <Conflicts lane={station.lane} conflicts={head?.conflicts ?? []} />
+          <Returned />
+          {head?.paused && <Paused lane={station.lane} />}
+        </>
+      )}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  notices: { gap: gap.tight },
+});

@@ -1,7 +1,7 @@
 import { awaitsCollection, awaitsMaking, type LaneOrder } from '@arena/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { corner, gap, palette } from '../../theme';
+import { gap, palette } from '../../theme';
 import { AppText, Column, NothingHere, Segments } from '..';
 import { QueueList } from './QueueList';
 
@@ -63,7 +63,7 @@ function PileColumn({ piles, orders }: { piles: Pile[]; orders: LaneOrder[] }): 
         />
       ) : (
         <View style={styles.title}>
-          <AppText variant="heading" role="heading" centred>
+          <AppText variant="figure" role="heading">
             {title(pile)}
           </AppText>
         </View>
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   title: {
     minHeight: 48,
     justifyContent: 'center',
-    borderRadius: corner.control,
-    backgroundColor: palette.inset,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
   },
 });

@@ -5,14 +5,14 @@ import { corner, gap, palette } from '../../theme';
 import { counted } from '../../utils/wording';
 import { AppText, Column, Row, Touchable } from '..';
 
-const TOTALS_AT_FIRST = 6;
+const TOTALS_AT_FIRST = 5;
 
 function Totals({ orders }: { orders: readonly LaneOrder[] }): ReactNode {
   const [all, setAll] = useState(false);
   const totals = totalsToMake(orders);
   const hidden = totals.length - TOTALS_AT_FIRST;
   if (totals.length === 0 || orders.length === 1) return null;
-  return (
+  const chips = (
     <Row wrap space="hair" role="group" aria-label="Totals to make">
       {totals.slice(0, all ? undefined : TOTALS_AT_FIRST).map(({ name, qty }) => (
         <View key={name} style={styles.total}>
@@ -22,13 +22,18 @@ function Totals({ orders }: { orders: readonly LaneOrder[] }): ReactNode {
         </View>
       ))}
       {hidden > 0 && (
-        <Touchable onPress={() => setAll(!all)} style={styles.more}>
-          <AppText variant="strong" ink="accent">
-            {all ? 'Show fewer' : `${hidden} more`}
-          </AppText>
-        </Touchable>
+        <AppText variant="strong" ink="accent" style={styles.more}>
+          {all ? 'Show fewer' : `${hidden} more`}
+        </AppText>
       )}
     </Row>
+  );
+  return hidden > 0 ? (
+    <Touchable aria-expanded={all} onPress={() => setAll(!all)}>
+      {chips}
+    </Touchable>
+  ) : (
+    chips
   );
 }
 
@@ -63,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     backgroundColor: palette.chip,
   },
-  more: { justifyContent: 'center', paddingHorizontal: gap.tight },
+  more: { paddingHorizontal: gap.tight, paddingVertical: gap.hair },
 });

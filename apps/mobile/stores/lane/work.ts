@@ -37,7 +37,9 @@ const CLEAR = { search: '', idCheckOrderId: null as string | null, lastTap: null
 export const useCounter = create(() => CLEAR);
 useStation.subscribe(() => useCounter.setState(CLEAR));
 
-export const searchFor = (search: string): void => useCounter.setState({ search });
+/** The last fan's green bar must not be taken for this one's. */
+export const searchFor = (search: string): void =>
+  useCounter.setState(search === '' ? { search } : { search, lastTap: null });
 export const askForId = (idCheckOrderId: string | null): void => useCounter.setState({ idCheckOrderId });
 export const clearLastTap = (): void => useCounter.setState({ lastTap: null });
 
