@@ -79,6 +79,14 @@ describe('the demo', { timeout: 120_000 }, () => {
     },
   );
 
+  test('it books nothing once an editor has closed every outlet', async () => {
+    await t.db.updateTable('outlets').set({ everyEvent: false }).execute();
+    const events = await count('events');
+    t.clock.set('2029-01-01T12:00:00Z');
+    await topUp();
+    expect(await count('events')).toBe(events);
+  });
+
   test('a lost accounts file is replaced with passwords that work', async () => {
     const [before] = await loadAccounts(t.arena);
     rmSync(accountsFile(t.arena));

@@ -49,7 +49,7 @@ function StockRow({ eventId, item }: { eventId: string; item: EventItem }): Reac
       <TableCell>
         {name} {!item.available && <Tag tone="bad">Switched off everywhere</Tag>}
       </TableCell>
-      <TableCell>{item.section}</TableCell>
+      <TableCell sx={{ whiteSpace: 'nowrap' }}>{item.section}</TableCell>
       <TableCell align="right">{showPounds(item.pricePence)}</TableCell>
       <TableCell align="right">{item.stockTaken}</TableCell>
       <TableCell>{item.listed && <StockCount eventId={eventId} item={item} />}</TableCell>
@@ -77,7 +77,7 @@ const StockTable = ({ eventId, items }: { eventId: string; items: EventItem[] })
           <TableCell align="right">Price</TableCell>
           <TableCell align="right">Ordered</TableCell>
           <TableCell width={140}>Left</TableCell>
-          <TableCell width={100}>Sold out</TableCell>
+          <TableCell width={120}>Sold out</TableCell>
         </TableRow>
       </TableHead>
       <TableBody>

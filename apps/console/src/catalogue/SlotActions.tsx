@@ -58,7 +58,7 @@ export function ChosenSlots({ eventId, chosen, onDone }: ChosenSlotsProps): Reac
   return (
     <Stack direction="row" alignItems="center" flexWrap="wrap" gap={1}>
       <FormDialog
-        label="Move"
+        label="Move slots"
         button={button}
         title={`Move ${these}`}
         submitLabel="Move"
@@ -78,7 +78,7 @@ export function ChosenSlots({ eventId, chosen, onDone }: ChosenSlotsProps): Reac
         />
       </FormDialog>
       <FormDialog
-        label="Edit"
+        label="Edit slots"
         button={button}
         title={`Edit ${these}`}
         submitLabel="Save"
@@ -90,7 +90,7 @@ export function ChosenSlots({ eventId, chosen, onDone }: ChosenSlotsProps): Reac
       </FormDialog>
       <ConfirmButton
         {...button}
-        label="Delete"
+        label="Delete slots"
         question={`Delete ${these}?`}
         onConfirm={() =>
           remove.mutateAsync({ params, body: { slotIds: chosen.map(({ id }) => id) } }).then(onDone)

@@ -58,7 +58,7 @@ function twinWarnings(merged: Merged[]): RowNote[] {
     if (first === undefined) firstRows.set(key, row);
     if (typeof first !== 'number') return [];
     const other = row === null ? 'an item already on the menu' : `row ${first}`;
-    const reason = `${quote(showItemName(after))} has the same name and size as ${other}, under another till id. Fans will see both until one is renamed or switched off.`;
+    const reason = `${quote(showItemName(after))} has the same name and size as ${other}, under another till id. Fans will see both until one is deleted.`;
     return [{ row: row ?? first, reason }];
   });
 }
