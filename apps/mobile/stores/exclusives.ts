@@ -1,4 +1,4 @@
-import { getExclusive, isReleased, type Exclusive } from '@arena/shared';
+import { getExclusive, isReleased, MINUTE_MS, type Exclusive } from '@arena/shared';
 import { useEffect, useState } from 'react';
 import { useServerNow } from '../hooks/useServerNow';
 import { savedCopies, type Copy } from './frame/saved-copies';
@@ -21,12 +21,12 @@ export function useExclusive(id: string): Copy<Exclusive> {
   const input = { params: { id } };
   const saved = exclusives.useSaved(input);
   const isLocked = saved?.content === null;
-  const now = useServerNow(isLocked ? 500 : 60_000);
+  const now = useServerNow(isLocked ? 500 : MINUTE_MS);
   // Each phone waits a different moment, so that a full arena does not ask all at once.
   const [waitMs] = useState(() => 500 + Math.random() * 1500);
-  const copy = exclusives.useCopy(input, {
-    everyMs: isLocked && isReleased(saved, now) ? waitMs : undefined,
-  });
+  // An editor may bring the release forward, so a teaser is also checked now and then.
+  const lockedEveryMs = saved && isReleased(saved, now) ? waitMs : MINUTE_MS;
+  const copy = exclusives.useCopy(input, { everyMs: isLocked ? lockedEveryMs : undefined });
 
   const isOpen = Boolean(saved?.content);
   useEffect(() => {

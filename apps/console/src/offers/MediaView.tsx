@@ -1,5 +1,6 @@
 import { allowMediaPreviews, corner, palette, type MediaKind } from '@arena/shared';
 import BrokenIcon from '@mui/icons-material/HideImageOutlined';
+import PictureIcon from '@mui/icons-material/ImageOutlined';
 import { Box, type SxProps } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -39,7 +40,7 @@ export function MediaView({ address, kind, width, alt = '', sx }: MediaViewProps
     color: palette.meta,
     ...sx,
   } as SxProps;
-  if (!address || !allowed) return <Box sx={look} />;
+  if (!address || !allowed) return <Box sx={look}>{!address && <PictureIcon fontSize="small" />}</Box>;
   if (broken === address) {
     return (
       <Box sx={look}>

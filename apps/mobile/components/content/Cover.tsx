@@ -2,7 +2,7 @@ import type { ExclusiveCard, ExclusiveKind } from '@arena/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Picture, type IconName } from '..';
-import { corner, gap, SCRIM, tint, useAccent } from '../../theme';
+import { corner, SCRIM, tint, useAccent } from '../../theme';
 
 const KIND_ICONS: Record<ExclusiveKind, IconName> = {
   video: 'play',
@@ -20,6 +20,7 @@ interface Props {
 /** An item's cover, dimmed behind a padlock until its release. */
 export function Cover({ item, locked, width, style }: Props): ReactNode {
   const backgroundColor = tint(useAccent());
+  const markSize = width > 200 ? 60 : 36;
   const mark = locked ? 'lock-closed' : item.kind === 'video' && item.coverUrl && 'play';
   return (
     <View style={[styles.frame, style]}>
@@ -30,8 +31,8 @@ export function Cover({ item, locked, width, style }: Props): ReactNode {
         style={[StyleSheet.absoluteFill, { backgroundColor }, locked && styles.dimmed]}
       />
       {mark && (
-        <View style={styles.mark}>
-          <Icon name={mark} size={width > 200 ? 32 : 18} ink="headline" />
+        <View style={[styles.mark, { width: markSize, height: markSize }]}>
+          <Icon name={mark} size={markSize / 2} ink="headline" />
         </View>
       )}
     </View>
@@ -41,5 +42,5 @@ export function Cover({ item, locked, width, style }: Props): ReactNode {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   dimmed: { opacity: 0.55 },
-  mark: { padding: gap.tight + 2, borderRadius: corner.pill, backgroundColor: SCRIM },
+  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill, backgroundColor: SCRIM },
 });

@@ -6,7 +6,6 @@ import { AppText, Card, Column, Row, Section, Tag } from '..';
 import { useServerNow } from '../../hooks/useServerNow';
 import { serverNow } from '../../stores/frame/clock';
 import { useWasOpened } from '../../stores/exclusives';
-import { gap } from '../../theme';
 import { Cover } from './Cover';
 import { msToRelease, showRelease, showWait } from './release-words';
 
@@ -47,7 +46,7 @@ function ExclusiveRow({ item, nowMs }: { item: ExclusiveCard; nowMs?: number }):
     >
       <Cover item={item} locked={locked} width={COVER_WIDTH * 1.5} style={styles.cover} />
       <Column grow space="hair" style={styles.words}>
-        <Row wrap space="hair" style={styles.facts}>
+        <Row wrap style={styles.facts}>
           <AppText variant="small">{kind}</AppText>
           {isNew && <Tag label="New" tone="accent" />}
           {locked && <Tag label={`Unlocks in ${showWait(msToRelease(item, now))}`} tone="waiting" />}
@@ -69,5 +68,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   cover: { width: COVER_WIDTH, minHeight: 88 },
   words: { justifyContent: 'center', padding: 12 },
-  facts: { columnGap: gap.tight, minHeight: 21 },
+  facts: { rowGap: 0, minHeight: 21 },
 });

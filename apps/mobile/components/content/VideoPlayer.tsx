@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, NothingHere, Picture, Touchable } from '..';
 import { onServer } from '../../config/settings';
@@ -35,7 +35,13 @@ function Playing({ address, onRetry }: { address: string; onRetry: () => void })
   const player = useVideoPlayer(onServer(address));
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const inView = useIsFocused();
-  useEffect(() => player.play(), [player]);
+  const started = useRef(false);
+  // Only once: a video is ready again after every seek, and may have been paused.
+  useEffect(() => {
+    if (status !== 'readyToPlay' || started.current) return;
+    started.current = true;
+    player.play();
+  }, [player, status]);
   useEffect(() => {
     if (!inView) player.pause();
   }, [inView, player]);
@@ -52,7 +58,13 @@ function Playing({ address, onRetry }: { address: string; onRetry: () => void })
   }
   return (
     <View style={styles.frame}>
-      <VideoView player={player} nativeControls playsInline style={styles.video} />
+      <VideoView
+        player={player}
+        nativeControls
+        playsInline
+        fullscreenOptions={{ enable: true }}
+        style={styles.video}
+      />
     </View>
   );
 }

@@ -40,19 +40,19 @@ export function OfferTile(props: Props): ReactNode {
   );
 }
 
-const THUMB = 56;
+const THUMB = { width: 84, height: 56 };
 
 /** A small card, for a list or a strip. */
 export function OfferRow(props: Props): ReactNode {
   const { offer, nowMs, width } = props;
   return (
     <Card flush {...useOpening(props)} style={[styles.row, { width }]}>
-      <OfferPicture offer={offer} width={THUMB * 2} style={styles.thumb} />
+      <OfferPicture offer={offer} width={THUMB.height * 2} style={styles.thumb} />
       <Column grow space="hair">
         <AppText variant="strong" numberOfLines={2}>
           {offer.title}
         </AppText>
-        <Row wrap space="hair" style={styles.facts}>
+        <Row wrap style={styles.facts}>
           {offer.label && <Tag label={offer.label} tone="accent" />}
           <AppText variant="small">{showUntil(offer, nowMs)}</AppText>
         </Row>
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, padding: 12 },
   until: { marginTop: 'auto', paddingTop: gap.hair },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: gap.tight },
-  thumb: { width: THUMB, height: THUMB, borderRadius: corner.control },
-  facts: { columnGap: gap.tight },
+  thumb: { ...THUMB, borderRadius: corner.control },
+  facts: { rowGap: 0 },
 });

@@ -4,7 +4,7 @@ import { useEventOffers } from '../../stores/offers';
 import { OfferRow } from './OfferTile';
 import { Shelf } from './Shelf';
 
-const CARD_WIDTH = 272;
+const CARD_WIDTH = 280;
 
 /** One low row above the menu: the event's offers that change a price, and then the venue's offers. */
 export function VenueOffersStrip({ eventId }: { eventId: string }): ReactNode {

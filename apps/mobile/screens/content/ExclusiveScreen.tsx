@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Loaded, NothingHere, Screen } from '../../components';
 import { Cover } from '../../components/content/Cover';
+import { EventAccent } from '../../components/content/EventAccent';
 import { ReleaseCountdown } from '../../components/content/ReleaseCountdown';
 import { RichText } from '../../components/content/RichText';
 import { VideoPlayer } from '../../components/content/VideoPlayer';
@@ -28,27 +29,29 @@ export function ExclusiveScreen({ route }: ScreenProps<'Exclusive'>): ReactNode 
     );
   }
   return (
-    <Screen onRefresh={copy.refresh}>
-      <Loaded copy={copy}>
-        {(item) => (
-          <Column key={item.id} space="base">
-            <Lead item={item} />
-            <Column>
-              <AppText variant="label">{item.eventTitle}</AppText>
-              <AppText variant="title" role="heading">
-                {item.title}
-              </AppText>
-              {item.teaser ? (
-                <AppText variant="heading" ink="meta" style={styles.teaser}>
-                  {item.teaser}
+    <EventAccent eventId={copy.data?.eventId}>
+      <Screen onRefresh={copy.refresh}>
+        <Loaded copy={copy}>
+          {(item) => (
+            <Column key={item.id} space="base">
+              <Lead item={item} />
+              <Column>
+                <AppText variant="label">{item.eventTitle}</AppText>
+                <AppText variant="title" role="heading">
+                  {item.title}
                 </AppText>
-              ) : null}
+                {item.teaser ? (
+                  <AppText variant="heading" ink="meta" style={styles.teaser}>
+                    {item.teaser}
+                  </AppText>
+                ) : null}
+              </Column>
+              {item.content ? <RichText text={item.content.body} /> : <ReleaseCountdown item={item} />}
             </Column>
-            {item.content ? <RichText text={item.content.body} /> : <ReleaseCountdown item={item} />}
-          </Column>
-        )}
-      </Loaded>
-    </Screen>
+          )}
+        </Loaded>
+      </Screen>
+    </EventAccent>
   );
 }
 

@@ -16,6 +16,7 @@ import {
   Section,
   Tag,
 } from '../../components';
+import { EventAccent } from '../../components/content/EventAccent';
 import { RichText } from '../../components/content/RichText';
 import { OfferPicture } from '../../components/offers/OfferPicture';
 import { useContentWidth } from '../../hooks/useContentWidth';
@@ -48,25 +49,27 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactNode {
     ? 'You have used this offer as often as it allows.'
     : copy.data?.usesLeft === 0 && 'This offer has all been claimed.';
   return (
-    <Screen
-      onRefresh={copy.refresh}
-      footer={copy.data?.ruleText && !whyNot && <WayToItems offer={copy.data} />}
-    >
-      <Loaded copy={copy}>
-        {(offer) => (
-          <>
-            {whyNot && <Notice text={whyNot} />}
-            <Headline offer={offer} />
-            {offer.ruleText && <HowItWorks offer={offer} />}
-            {offer.terms ? (
-              <Section label="Terms">
-                <AppText ink="meta">{offer.terms}</AppText>
-              </Section>
-            ) : null}
-          </>
-        )}
-      </Loaded>
-    </Screen>
+    <EventAccent eventId={copy.data?.event?.id}>
+      <Screen
+        onRefresh={copy.refresh}
+        footer={copy.data?.ruleText && !whyNot && <WayToItems offer={copy.data} />}
+      >
+        <Loaded copy={copy}>
+          {(offer) => (
+            <>
+              {whyNot && <Notice text={whyNot} />}
+              <Headline offer={offer} />
+              {offer.ruleText && <HowItWorks offer={offer} />}
+              {offer.terms ? (
+                <Section label="Terms">
+                  <AppText ink="meta">{offer.terms}</AppText>
+                </Section>
+              ) : null}
+            </>
+          )}
+        </Loaded>
+      </Screen>
+    </EventAccent>
   );
 }
 

@@ -40,7 +40,7 @@ export function showChoice(choice: ItemChoice, items: readonly NamedItem[], how:
 /** The rule as a sentence, so that what fans read cannot drift from what the basket does. */
 export function describeRule(rule: PriceRule, items: readonly NamedItem[]): string {
   if (rule.kind === 'bundle') {
-    const parts = rule.parts.map((part) => showChoice(part, items, 'one')).join(' + ');
+    const parts = rule.parts.map((part) => showChoice(part, items, 'one')).join(', plus ');
     return `${showRoundPounds(rule.pricePence)} for ${parts}.`;
   }
   const minimum = rule.minimumSpendPence

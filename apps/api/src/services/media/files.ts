@@ -7,8 +7,6 @@ import type { Arena } from '../arena';
 export const mediaFolder = (arena: Arena): string => path.join(arena.settings.ARENA_DATA_DIR, 'media');
 export const scratchFolder = (arena: Arena): string => path.join(mediaFolder(arena), 'incoming');
 
-export const mediaAddressOf = (id: string): string => `/media/${id}`;
-
 export const fileNameOf = (id: string, kind: MediaKind, width?: number): string =>
   kind === 'video' ? `${id}.mp4` : `${id}${width ? `-${width}` : ''}.webp`;
 

@@ -1,24 +1,41 @@
+import type { MediaKind } from '@arena/shared';
 import { sql } from 'kysely';
 import { findSession } from '../accounts/sessions';
 import type { Arena } from '../arena';
-import { found, notFound } from '../refusal';
+import { found } from '../refusal';
 import { briefCache } from '../watching';
-import { fileNameOf, mediaAddressOf, mediaFolder } from './files';
+import { fileNameOf, mediaFolder } from './files';
 import { pictureAtWidth } from './pictures';
 import { mediaUses } from './uses';
 
-// The moment is cached, and not the verdict, so a release is exact.
-const readMedia = briefCache(5000, async (arena, id) => {
-  const publicFrom = sql<string | null>`(
-    select min(public_from) from ${mediaUses} where strpos(mentions, ${mediaAddressOf(id)}) > 0
-  )`;
-  const row = await arena.db
-    .selectFrom('media')
-    .select(['id', 'kind', 'width', publicFrom.as('publicFrom')])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return found(row, 'file');
+interface Stored {
+  id: string;
+  kind: MediaKind;
+  width: number | null;
+}
+
+// One query serves every fan's requests. It keeps each moment, and not a verdict, so a release is exact.
+const readReleases = briefCache(10_000, async (arena) => {
+  const { rows } = await sql<Stored & { publicFrom: string }>`
+    select m.id, m.kind, m.width, u.public_from from media m join (${mediaUses}) u on u.id = m.id::text
+    where u.public_from is not null
+  `.execute(arena.db);
+  return new Map(rows.map((row) => [row.id, row]));
 });
+
+async function findPublic(arena: Arena, id: string): Promise<Stored | undefined> {
+  const file = (await readReleases(arena, 'all')).get(id);
+  return file && Date.parse(file.publicFrom) <= arena.clock.now() ? file : undefined;
+}
+
+async function findForEditor(
+  arena: Arena,
+  id: string,
+  token: string | undefined,
+): Promise<Stored | undefined> {
+  if (!token || (await findSession(arena, token))?.role !== 'editor') return undefined;
+  return arena.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+}
 
 export interface MediaFile {
   folder: string;
@@ -31,10 +48,9 @@ export async function findMedia(
   arena: Arena,
   { id, wantedWidth, token }: { id: string; wantedWidth?: number; token?: string },
 ): Promise<MediaFile> {
-  const { kind, width, publicFrom } = await readMedia(arena, id);
-  const isPublic = publicFrom !== null && Date.parse(publicFrom) <= arena.clock.now();
-  if (!isPublic && (!token || (await findSession(arena, token))?.role !== 'editor')) throw notFound('file');
+  const publicFile = await findPublic(arena, id);
+  const { kind, width } = found(publicFile ?? (await findForEditor(arena, id, token)), 'file');
   const name =
     width && wantedWidth ? await pictureAtWidth(arena, { id, width }, wantedWidth) : fileNameOf(id, kind);
-  return { folder: mediaFolder(arena), name, isPublic };
+  return { folder: mediaFolder(arena), name, isPublic: publicFile !== undefined };
 }

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import type { MediaKind, StoredMedia } from '@arena/shared';
 import { nowInstant, type Arena } from '../arena';
 import { badField } from '../refusal';
-import { mediaAddressOf, removeFiles, withScratchFile } from './files';
+import { removeFiles, withScratchFile } from './files';
 import { keepPicture } from './pictures';
 import { EDITOR_UPLOADS, receiveUpload, type UploadTerms } from './receive';
 import { keepVideo } from './videos';
@@ -27,7 +27,7 @@ export function storeMedia(
       await removeFiles(arena, id, kind);
       throw error;
     }
-    return { url: mediaAddressOf(id), kind };
+    return { url: `/media/${id}`, kind };
   });
 }
 

@@ -24,9 +24,7 @@ async function clearScratch(arena: Arena): Promise<void> {
 /** Deletes the files that nothing has used for a week. */
 export async function sweepMedia(arena: Arena): Promise<void> {
   const { rows: unused } = await sql<{ id: string; kind: MediaKind }>`
-    with used as materialized (
-      select distinct (regexp_matches(mentions, '/media/([0-9a-f-]{36})', 'g'))[1] as id from ${mediaUses}
-    ), renewed as (
+    with used as materialized (${mediaUses}), renewed as (
       update media set wanted_at = ${nowInstant(arena)}
       where id::text in (select id from used) and wanted_at < ${toInstant(arena.clock.now() - DAY_MS)}
     )

@@ -21,4 +21,10 @@ const USES = [
    from timed_exclusives`,
 ];
 
-export const mediaUses = sql.raw(`(${USES.join(' union all ')}) as uses (mentions, public_from)`);
+/** A query for each upload that is in use: its `id` as text, and the earliest `public_from`. */
+export const mediaUses = sql.raw(`
+  select address[1] as id, min(public_from) as public_from
+  from (${USES.join(' union all ')}) as uses (mentions, public_from),
+    regexp_matches(mentions, '/media/([0-9a-f-]{36})', 'g') as address
+  group by 1
+`);

@@ -1,4 +1,5 @@
 import {
+  choicesOf,
   dealLabel,
   describeRule,
   inZone,
@@ -40,7 +41,9 @@ function conditionsOf(rule: PriceRule, { perPersonLimit, totalLimit }: Row): str
   return [
     'For orders in the app. It comes off in your basket, with no code.',
     rule.kind === 'amount' && 'Comes off once in each order.',
-    !rule.includeAgeRestricted && 'Age-restricted items are not included.',
+    !rule.includeAgeRestricted &&
+      choicesOf(rule).some(({ categories }) => categories.length > 0) &&
+      'Age-restricted items are not included.',
     perPersonLimit && `${perPersonLimit === 1 ? 'One order' : `${perPersonLimit} orders`} per person.`,
     totalLimit && `For the first ${totalLimit === 1 ? 'order' : `${totalLimit} orders`} only.`,
     'One offer per item. Your basket picks what saves you most.',
