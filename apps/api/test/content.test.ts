@@ -129,6 +129,16 @@ describe('uploads', () => {
     expect(response.statusCode).toBe(413);
   });
 
+  test('an upload that is cut off leaves nothing behind', async () => {
+    const headers = { authorization: `Bearer ${editor.token}`, 'content-type': 'video/mp4' };
+    const sending = request(t.url + UPLOAD_PATH, { method: 'POST', headers }).on('error', () => {});
+    sending.write(CLIP);
+    const underWay = () => readdir(scratchFolder(t.arena));
+    await expect.poll(underWay, { timeout: 20_000 }).toHaveLength(1);
+    sending.destroy();
+    await expect.poll(underWay, { timeout: 20_000 }).toHaveLength(0);
+  });
+
   test('a stream of unstated length is cut off at the limit', async () => {
     const png = await plainPicture().png().toBuffer();
     function* endless() {

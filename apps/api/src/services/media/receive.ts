@@ -1,6 +1,5 @@
-import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { MEDIA_LIMITS, MEDIA_RULES, MEDIA_TYPES, showMegabytes, type MediaKind } from '@arena/shared';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../refusal';
@@ -62,7 +61,7 @@ export async function receiveUpload(
   }
 
   try {
-    await pipeline(checked(), createWriteStream(file, { flush: true }));
+    await writeFile(file, checked(), { flush: true });
   } catch (error) {
     if (source.errored) throw new Refusal(400, 'interrupted', 'The upload was interrupted. Try again.');
     throw error;
