@@ -81,7 +81,7 @@ function Leaderboard({ top }: { top: QuizFigures['top'] }): ReactElement {
           {top.map(({ attemptId, rank, displayName, nameHidden, score, timeMs }) => (
             <TableRow key={attemptId}>
               <TableCell>{rank}</TableCell>
-              <TableCell sx={{ overflowWrap: 'anywhere' }}>
+              <TableCell sx={{ overflowWrap: 'anywhere', width: '100%' }}>
                 {displayName} {nameHidden && <Tag tone="waiting">Hidden</Tag>}
               </TableCell>
               <TableCell>{score}</TableCell>

@@ -74,12 +74,7 @@ function Parts({ quiz, form }: { quiz: QuizRecord; form: ReactElement }): ReactE
   const [part, setPart] = useState('questions');
   return (
     <>
-      <Tabs
-        value={part}
-        onChange={(_, next: string) => setPart(next)}
-        variant="scrollable"
-        sx={{ borderBottom: 1, borderColor: 'divider' }}
-      >
+      <Tabs value={part} onChange={(_, next: string) => setPart(next)} variant="scrollable">
         <Tab value="questions" label="Questions" />
         <Tab value="settings" label="Times and prize" />
         <Tab value="players" label="Players" />

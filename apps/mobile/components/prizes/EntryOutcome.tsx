@@ -1,4 +1,4 @@
-import { showClockOrDay, showWinnersCount, type Draw, type EntryStanding } from '@arena/shared';
+import { midSentence, showClockOrDay, showWinnersCount, type Draw, type EntryStanding } from '@arena/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListRow, type IconName } from '..';
@@ -19,7 +19,7 @@ export function EntryOutcome({ draw, entry, shortfall }: Props): ReactNode {
   const now = useServerNow();
   if (entry.state === 'won') return entry.win && <WinTicket win={entry.win} />;
   if (entry.state === 'unconfirmed' && !draw.outcome) return <ConfirmToWin />;
-  const promise = `${showWinnersCount(draw.winnersCount)} will get ${draw.prize}. Drawn at ${showClockOrDay(draw.drawsAt, now)}; we will tell you here.`;
+  const promise = `${showWinnersCount(draw.winnersCount)} will get ${midSentence(draw.prize)}. The draw is at ${showClockOrDay(draw.drawsAt, now)}, and we will tell you if you win.`;
   const outcomes: Record<typeof entry.state, [IconName, Tone, string, string]> = {
     entered: ['ticket-outline', 'good', "You're in the draw", promise],
     not_drawn: ['shuffle', 'meta', 'Not this time', 'You were in the draw, but your entry was not picked.'],

@@ -1,4 +1,4 @@
-import { entryWindow, showEntryWindow, type ContestKind, type HomeBanner } from '@arena/shared';
+import { entryWindow, midSentence, showEntryWindow, type ContestKind, type HomeBanner } from '@arena/shared';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ function Banner({ banner, now }: { banner: HomeBanner; now: number }): ReactNode
     window === 'closed'
       ? 'See the results'
       : banner.prize
-        ? `Win ${banner.prize}`
+        ? `Win ${midSentence(banner.prize)}`
         : 'Play for the leaderboard';
   return (
     <Card

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Ticket } from '..';
 import { openTab } from '../../navigation/actions';
+import { CONTESTS } from '../../utils/contests';
 
 function Stub({ win }: { win: Win }): ReactNode {
   if (win.state === 'credited') {
@@ -38,8 +39,8 @@ export function WinTicket({ win }: { win: Win }): ReactNode {
       eyebrowInk={tone}
       title={win.prize}
       facts={[
-        { label: win.eventTitle, value: win.title },
-        { label: 'Drawn', value: showDay(win.wonAt) },
+        { label: CONTESTS[win.kind].name, value: win.title },
+        { label: showDay(win.wonAt), value: win.eventTitle },
       ]}
     >
       <Stub win={win} />

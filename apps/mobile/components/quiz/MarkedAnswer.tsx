@@ -67,7 +67,7 @@ export function Verdict({ marked }: { marked: MarkedQuestion }): ReactNode {
           {marked.text}
         </AppText>
         <AppText variant="figure" centred>
-          {answer}
+          Answer: {answer}
         </AppText>
       </Column>
       {marked.explanation ? <AppText centred>{marked.explanation}</AppText> : null}

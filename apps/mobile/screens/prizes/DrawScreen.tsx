@@ -26,7 +26,7 @@ function Steps({ draw, entryId }: { draw: Draw; entryId?: string }): ReactNode {
   const { outcome } = draw;
   return (
     <>
-      <Section label="1. Before entries opened">
+      <Section label="1. Before the first entry">
         <Card>
           <AppText>
             A secret random seed was fixed. Only its hash, a kind of fingerprint, is shown until the draw, to

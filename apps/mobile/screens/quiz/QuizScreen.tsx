@@ -55,7 +55,7 @@ function More({
           onPress={mayReview ? () => navigation.navigate('QuizReview', { quizId }) : undefined}
         />
       )}
-      {draw && <DrawTerms draw={draw} />}
+      {draw && result && <DrawTerms draw={draw} />}
       {draw && <DrawLink drawId={draw.id} entryId={result?.entry?.entryId} drawn={draw.outcome !== null} />}
     </Column>
   );
@@ -88,7 +88,14 @@ export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
       <Loaded copy={copy}>
         {(quiz) => (
           <>
-            {result ? <Result quiz={quiz} result={result} /> : <QuizTicket quiz={quiz} now={now} />}
+            {result ? (
+              <Result quiz={quiz} result={result} />
+            ) : (
+              <Column>
+                <QuizTicket quiz={quiz} now={now} />
+                {quiz.draw && <DrawTerms draw={quiz.draw} />}
+              </Column>
+            )}
             {!result && !closed && quiz.draw && <ConfirmToWin />}
             {!result && !closed && <HowToPlay quiz={quiz} />}
             <More quiz={quiz} result={result} closed={closed} />

@@ -36,3 +36,7 @@ export const showPrize = (prize: { prizeCreditPence: number | null; prizeDescrip
     : prize.prizeDescription;
 
 export const showWinnersCount = (count: number): string => (count === 1 ? '1 winner' : `${count} winners`);
+
+/** For the middle of a sentence: "a signed shirt". A prize that starts with a name keeps its capital. */
+export const midSentence = (prize: string): string =>
+  prize.replace(/^(An?|The|One|Two|Three|Four) /, (word) => word.toLowerCase());

@@ -1,4 +1,4 @@
-import { inZone, showClock, showDay, showPrize, showWinnersCount } from '@arena/shared';
+import { inZone, midSentence, showClock, showDay, showPrize, showWinnersCount } from '@arena/shared';
 import type { DrawRow } from './save-draw';
 
 export function drawTerms(draw: DrawRow, timeZone: string, needsConfirmedEmail: boolean): string[] {
@@ -12,7 +12,7 @@ export function drawTerms(draw: DrawRow, timeZone: string, needsConfirmedEmail: 
     draw.entryRule,
     `Staff accounts cannot win.${needsConfirmedEmail ? ' To win, you must confirm your email address before the draw.' : ''}`,
     `At ${when(draw.drawsAt)}, ${showWinnersCount(draw.winnersCount)} will be drawn at random, each qualifying entry having the same chance. If there are fewer entries than prizes, every qualifying entry wins.`,
-    `The prize for each winner: ${showPrize(draw)}. There is no cash alternative.`,
+    `Each winner gets ${midSentence(showPrize(draw))}. There is no cash alternative.`,
     draw.prizeKind === 'credit'
       ? "Winners are told in the app. The credit is added to the winner's account at the draw, and cannot be spent on merchandise."
       : `Winners are told in the app, and given a claim code. ${draw.howToClaim.replace(/\.?$/, '.')} A prize that is not claimed may be redrawn, and the reason is published.`,
