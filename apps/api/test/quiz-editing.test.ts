@@ -171,6 +171,13 @@ describe('importing questions', () => {
     ]);
   });
 
+  test('a letter follows the headings, in whatever order the columns stand', async () => {
+    const { answers } = await preview(
+      'Answers,Option D,Option B,Option A,Question\nA,Green,Blue,Red,One\n4,Green,Blue,Red,Two',
+    );
+    expect(answers).toEqual(['Red', 'Green']);
+  });
+
   test('does not guess at a file that counts from 0', async () => {
     const { answers, problems } = await preview('Question,A,B,Answer\nOne,Red,Blue,0\nTwo,Red,Blue,1');
     expect(answers).toEqual([]);

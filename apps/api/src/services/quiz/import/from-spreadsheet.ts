@@ -5,7 +5,7 @@ import type { ReadRow } from './read-row';
 const HEADINGS = {
   question: /^(question(?!id|no|num|type)|q$)/,
   wrong: /^(wrong|incorrect|distractor)/,
-  option: /^((option|answer|choice)(\d|[a-z]$)|[a-f1-6]$)/,
+  option: /^(?:(?:option|answer|choice)(\d|[a-j]$)|([a-j\d])$)/,
   answer: /^(correct|right|answers?$|answer(key|letter|number|text)|solution|key$)/,
   explanation: /^(explanation|why)/,
   picture: /^(picture|image)/,
@@ -18,6 +18,18 @@ const columnOf = (heading: string): Column | undefined =>
 function isHeader(cells: string[]): boolean {
   const columns = cells.map(columnOf);
   return columns.includes('question') && columns.includes('answer');
+}
+
+/** Where each option is in a row: A or 1 first, wherever its column stands, and -1 for one that is missing. */
+function optionColumns(header: string[]): number[] {
+  const places = header.map((heading) => {
+    const label = HEADINGS.option.exec(headingKey(heading))?.slice(1).find(Boolean);
+    return label === undefined ? null : /\d/.test(label) ? Number(label) - 1 : label.charCodeAt(0) - 97;
+  });
+  const used = places.filter((place) => place !== null);
+  if (used.includes(-1) || new Set(used).size !== used.length)
+    throw unreadableFile('Label the option columns A, B, C or 1, 2, 3, once each.');
+  return Array.from({ length: Math.max(-1, ...used) + 1 }, (_, place) => places.indexOf(place));
 }
 
 const isNumber = (answer: string): boolean => /^\d(\.0+)?$/.test(answer);
@@ -56,18 +68,24 @@ export function readSpreadsheet(bytes: Buffer): ReadRow[] {
   for (const column of ['question', 'answer'] as const)
     if (count(column) > 1) throw unreadableFile(`More than one column could be the ${column}. Keep one.`);
 
+  const optionsAt = optionColumns(header);
   const entries = rows
     .filter(({ cells }) => cells.join() !== header.join())
     .map(({ row, cells }) => {
       const under = (column: Column): string[] =>
         columns.flatMap((other, at) => (other === column ? [cells[at] ?? ''] : []));
-      return { row, under, answer: under('answer')[0]!, overflows: cells.slice(header.length).some(Boolean) };
+      const given = optionsAt.map((at) => cells[at] ?? '');
+      return {
+        row,
+        under,
+        given,
+        answer: under('answer')[0]!,
+        overflows: cells.slice(header.length).some(Boolean),
+      };
     });
-  const mayCountFromZero = entries.some(
-    ({ answer, under }) => answer === '0' && !under('option').includes('0'),
-  );
+  const mayCountFromZero = entries.some(({ answer, given }) => answer === '0' && !given.includes('0'));
 
-  return entries.map(({ row, under, answer, overflows }) => {
+  return entries.map(({ row, under, given, answer, overflows }) => {
     if (overflows)
       return {
         row,
@@ -75,7 +93,7 @@ export function readSpreadsheet(bytes: Buffer): ReadRow[] {
       };
     // With "Wrong 1, Wrong 2" columns, the answer column holds the right option itself.
     const listsWrong = count('option') === 0;
-    const options = listsWrong ? [answer, ...under('wrong')] : under('option');
+    const options = listsWrong ? [answer, ...under('wrong')] : given;
     const at = listsWrong && answer ? 0 : findAnswer(answer, options, mayCountFromZero);
     if (typeof at === 'string') return { row, reason: at };
     const draft = {
