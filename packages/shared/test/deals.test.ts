@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { applyDeals, dealsFor, describeRule, nearDeal, priceBasket, sumOf } from '../src';
+import { applyDeals, dealLabel, dealsFor, describeRule, nearDeal, priceBasket, sumOf } from '../src';
 import { bestClaims } from '../src/offers/best-claims';
 import { stacksOf } from '../src/offers/eligibility';
 import { contestOf } from '../src/offers/plan';
@@ -167,6 +167,11 @@ describe('the hint', () => {
     expect(nearDeal(basketOf([dog]), [spend, meal], MENU).offerId).toBe('b');
     expect(nearDeal(basketOf([dog, chips]), [spend, meal], MENU).offerId).toBe('a');
   });
+});
+
+test('a tag states a minimum spend', () => {
+  expect(dealLabel(amount('a', 500, all('food')).rule)).toBe('£5 off');
+  expect(dealLabel(amount('a', 500, all('food'), { minimumSpendPence: 3000 }).rule)).toBe('£5 off £30+');
 });
 
 test('a rule reads as a sentence', () => {

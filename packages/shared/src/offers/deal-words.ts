@@ -3,14 +3,20 @@ import { CATEGORY_NAMES } from '../shop/food-facts';
 import type { ItemChoice, PriceRule } from './deal';
 
 /** £9, or £9.50. */
-export const showRoundPounds = (pence: number): string => showPounds(pence).replace(/\.00$/, '');
+const showRoundPounds = (pence: number): string => showPounds(pence).replace(/\.00$/, '');
 
-/** Short enough for a tag: "10% off", "£2 off", "2 for £9". */
-export function dealLabel(rule: PriceRule): string {
+/** "10% off", "£2 off", "2 for £9". */
+export function showReward(rule: PriceRule): string {
   if (rule.kind === 'percent') return `${rule.percent}% off`;
   if (rule.kind === 'amount') return `${showRoundPounds(rule.amountPence)} off`;
   return `${rule.parts.length} for ${showRoundPounds(rule.pricePence)}`;
 }
+
+/** For a tag. It states any minimum spend, or "£5 off" on a £4 item would mislead: "£5 off £30+". */
+export const dealLabel = (rule: PriceRule): string =>
+  rule.kind !== 'bundle' && rule.minimumSpendPence > 0
+    ? `${showReward(rule)} ${showRoundPounds(rule.minimumSpendPence)}+`
+    : showReward(rule);
 
 export interface NamedItem {
   id: string;
@@ -46,5 +52,5 @@ export function describeRule(rule: PriceRule, items: readonly NamedItem[]): stri
   const minimum = rule.minimumSpendPence
     ? ` when you spend ${showRoundPounds(rule.minimumSpendPence)} or more on those items`
     : '';
-  return `${dealLabel(rule)} ${showChoice(rule.items, items, 'all')}${minimum}.`;
+  return `${showReward(rule)} ${showChoice(rule.items, items, 'all')}${minimum}.`;
 }

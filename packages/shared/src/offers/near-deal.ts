@@ -1,7 +1,7 @@
 import { showPounds, sumOf } from '../core/money';
 import { canOrder, type MenuItem } from '../shop/menu';
 import type { Deal, PriceRule } from './deal';
-import { dealLabel, showChoice } from './deal-words';
+import { showChoice, showReward } from './deal-words';
 import { isChosen, spendOn, stacksOf, type Stack } from './eligibility';
 import type { Counts } from './plan';
 import { fillParts } from './quick-claims';
@@ -25,7 +25,7 @@ function stepsToMinimum(rule: Exclude<PriceRule, Bundle>, stacks: Stack[], menu:
   const short = rule.minimumSpendPence - spendOn(stacks.filter((stack) => isChosen(stack, rule.items, rule)));
   if (short <= 0 || short * 2 > rule.minimumSpendPence) return [];
   if (!menu.some((item) => isChosen(item, rule.items, rule))) return [];
-  const text = `Spend ${showPounds(short)} more on ${showChoice(rule.items, menu, 'all')} to get ${dealLabel(rule)}.`;
+  const text = `Spend ${showPounds(short)} more on ${showChoice(rule.items, menu, 'all')} to get ${showReward(rule)}.`;
   return [{ text, costPence: short }];
 }
 
@@ -44,7 +44,7 @@ function stepsToBundle(rule: Bundle, stacks: Stack[], spare: Counts, menu: MenuI
       (item) => isChosen(item, missing, rule) && havePence + item.pricePence > rule.pricePence,
     );
     if (finishers.length === 0) return [];
-    const text = `Add ${showChoice(missing, finishers, 'one')} to get ${dealLabel(rule)}.`;
+    const text = `Add ${showChoice(missing, finishers, 'one')} to get ${showReward(rule)}.`;
     return [{ text, costPence: Math.min(...finishers.map((item) => item.pricePence)) }];
   });
 }
