@@ -188,14 +188,15 @@ describe('mail', () => {
     expect((await fetch(await resetLinkFor(email))).status).toBe(200);
   });
 
-  test('an address is confirmed by the button on its link, which cannot reset a password', async () => {
+  test('an address is confirmed once, by the button on its link, which cannot reset a password', async () => {
     const fan = await register();
     const link = here(mailbox.to(fan.email)[0]!.link);
     const asReset = link.replace(ACCOUNT_PAGES.confirm, ACCOUNT_PAGES.reset);
     expect((await postForm(asReset, { password: 'a different phrase' })).status).toBe(410);
     await fetch(link);
     expect((await fan.call(getProfile)).mustConfirmEmail).toBe(true);
-    expect((await postForm(link, {})).status).toBe(200);
+    const taps = Array.from({ length: 10 }, () => postForm(link, {}));
+    expect(await statusesOf(taps)).toEqual([200, ...Array(9).fill(410)]);
     expect((await fan.call(getProfile)).mustConfirmEmail).toBe(false);
   });
 
