@@ -9,6 +9,7 @@ export const OPTION_SHAPES: IconName[] = ['triangle', 'square', 'ellipse', 'star
 
 interface Props {
   options: string[];
+  compact: boolean;
   /** While the question is being read, the tiles hold their places but show no words. */
   faceDown: boolean;
   /** Undefined until the player has chosen, and null if time ran out. */
@@ -25,10 +26,10 @@ function useFitsTwoAbreast(options: string[]): boolean {
   return options.length % 2 === 0 && options.every(fits);
 }
 
-export function AnswerTiles({ options, faceDown, chosen, onChoose }: Props): ReactNode {
+export function AnswerTiles({ options, compact, faceDown, chosen, onChoose }: Props): ReactNode {
   const abreast = useFitsTwoAbreast(options);
   const place = abreast ? styles.half : styles.whole;
-  const tile = [styles.tile, abreast ? styles.square : styles.bar];
+  const tile = [styles.tile, abreast ? styles.square : styles.bar, compact && styles.compact];
   return (
     <View role="group" aria-label="Answers" aria-hidden={faceDown} style={styles.grid}>
       {options.map((option, index) => {
@@ -42,7 +43,7 @@ export function AnswerTiles({ options, faceDown, chosen, onChoose }: Props): Rea
               colour={lit ? palette.ground : hue}
             />
             <AppText
-              variant="figure"
+              variant={compact && !abreast ? 'heading' : 'figure'}
               ink={lit ? 'ground' : 'meta'}
               centred={abreast}
               style={[!abreast && styles.words, faceDown && styles.hidden]}
@@ -78,8 +79,9 @@ const styles = StyleSheet.create({
   half: { flexBasis: '40%', flexGrow: 1 },
   whole: { width: '100%' },
   tile: { flexGrow: 1, alignItems: 'center', borderRadius: corner.card, padding: 12 },
-  square: { minHeight: 116, justifyContent: 'center', gap: gap.tight },
+  square: { minHeight: 116, justifyContent: 'center', gap: gap.hair },
   bar: { minHeight: 64, flexDirection: 'row', gap: 12, paddingHorizontal: gap.base },
-  words: { flex: 1, fontSize: 18, lineHeight: 23 },
+  compact: { minHeight: 48, paddingVertical: 6 },
+  words: { flex: 1, minWidth: 0 },
   hidden: { opacity: 0 },
 });

@@ -11,15 +11,14 @@ import { counted } from '../../utils/wording';
 
 const HURRY_SECONDS = 3;
 
-export function QuestionClock({
-  question,
-  now,
-  running,
-}: {
+interface Props {
   question: AskedQuestion;
   now: number;
   running: boolean;
-}): ReactNode {
+  compact: boolean;
+}
+
+export function QuestionClock({ question, now, running, compact }: Props): ReactNode {
   const duration = Math.max(0, question.endsAtMs - question.startsAtMs) / 1000;
   const remaining = Math.min(duration, Math.max(0, question.endsAtMs - now) / 1000);
   const seconds = Math.ceil(remaining);
@@ -43,11 +42,15 @@ export function QuestionClock({
         updateInterval={useReducedMotion() ? 1 : 0}
         colors={hurry ? palette.bad : palette.accent}
         trailColor={palette.chip}
-        size={76}
-        strokeWidth={7}
+        size={compact ? 56 : 76}
+        strokeWidth={compact ? 5 : 7}
       >
         {() => (
-          <AppText variant="title" ink={hurry ? 'bad' : 'headline'} maxFontSizeMultiplier={1.1}>
+          <AppText
+            variant={compact ? 'figure' : 'title'}
+            ink={hurry ? 'bad' : 'headline'}
+            maxFontSizeMultiplier={1.1}
+          >
             {seconds}
           </AppText>
         )}

@@ -17,6 +17,7 @@ interface Props {
 }
 
 const LONG_QUESTION = 70;
+const SHORT_PHONE = 700;
 
 function cueFor(phase: PlayPhase, unsent: QuizAnswer | null): string {
   if (unsent && unsent.choice !== null) return 'Locked in';
@@ -27,7 +28,11 @@ function cueFor(phase: PlayPhase, unsent: QuizAnswer | null): string {
 export function QuestionStage({ question, phase, unsent, now, onAnswer }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const { step, number, text, imageUrl } = question;
-  const isRoomy = height > 700 && !imageUrl && text.length <= LONG_QUESTION;
+  // Against the clock, scrolling costs time, so a short phone gets smaller parts.
+  const compact = height < SHORT_PHONE;
+  const isLong = text.length > LONG_QUESTION;
+  const textSize = compact && isLong ? 'heading' : compact || isLong || imageUrl ? 'figure' : 'title';
+  const space = compact ? 'tight' : 'base';
   const ranOut = phase === 'time_up' && !unsent;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Question ${number}. ${text}`), [number, text]);
@@ -39,9 +44,14 @@ export function QuestionStage({ question, phase, unsent, now, onAnswer }: Props)
   }
 
   return (
-    <Column space="base" style={styles.stage}>
-      <Column space="base" style={styles.question}>
-        <QuestionClock question={question} now={now} running={phase === 'answering' && !unsent} />
+    <Column space={space} style={styles.stage}>
+      <Column space={space} style={styles.question}>
+        <QuestionClock
+          compact={compact}
+          question={question}
+          now={now}
+          running={phase === 'answering' && !unsent}
+        />
         {imageUrl && (
           <Picture
             address={imageUrl}
@@ -52,7 +62,7 @@ export function QuestionStage({ question, phase, unsent, now, onAnswer }: Props)
             style={styles.picture}
           />
         )}
-        <AppText variant={isRoomy ? 'title' : 'figure'} role="heading" centred>
+        <AppText variant={textSize} role="heading" centred>
           {text}
         </AppText>
       </Column>
@@ -62,6 +72,7 @@ export function QuestionStage({ question, phase, unsent, now, onAnswer }: Props)
         </AppText>
         <AnswerTiles
           options={question.options}
+          compact={compact}
           faceDown={phase === 'reading'}
           chosen={unsent ? unsent.choice : phase === 'time_up' ? null : undefined}
           onChoose={choose}

@@ -64,6 +64,8 @@ export function QuizPlayScreen({ route, navigation }: ScreenProps<'QuizPlay'>): 
   const number = question ? Math.max(1, question.number - Number(phase === 'verdict')) : turn.outOf;
   return (
     <Screen
+      // Each question starts scrolled to the top.
+      key={question?.step}
       headerless
       footer={!question && <Button label="See your result" busy={finish.busy} onPress={finish.run} />}
     >
@@ -72,7 +74,6 @@ export function QuizPlayScreen({ route, navigation }: ScreenProps<'QuizPlay'>): 
       {phase === 'verdict' && verdict && <Verdict marked={verdict} />}
       {phase !== 'verdict' && question && (
         <QuestionStage
-          key={question.step}
           question={question}
           phase={phase}
           unsent={unsent}
