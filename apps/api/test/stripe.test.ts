@@ -263,6 +263,17 @@ describe('with the real SDK against a stand-in', () => {
       expect(await money(checkout)).toMatchObject({ refundedPence: 700 });
     });
 
+    test('one that met a 500 stays pending, with the same key, until Stripe forgets that answer', async () => {
+      const { checkout, order } = await paid();
+      paying.stripe.failNext('refund', '500');
+      await refund(t, order);
+      await sweepLater();
+      expect(await refundsOf(t, checkout)).toMatchObject([{ state: 'pending' }]);
+      paying.stripe.forgetKeys();
+      await sweepLater(DAY_MS);
+      expect(await refundsOf(t, checkout)).toMatchObject([{ state: 'succeeded' }]);
+    });
+
     test("one made in Stripe's dashboard reaches editors and the books, and is matched by refunding here", async () => {
       const { night, checkout, order } = await paid();
       const outside = paying.stripe.account.makeRefund((await paying.reference(checkout)).ref, 200);

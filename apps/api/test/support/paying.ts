@@ -21,7 +21,8 @@ export function usePaying(name: (typeof PROCESSORS)[number]) {
       bank.stripe = await startFakeStripe();
       // The settings would insist on a PostgreSQL server, and these tests run on the embedded database too.
       Object.assign(t.arena.settings, bank.stripe.env);
-      t.arena.processor = createStripe(t.arena.settings, { timeoutMs: 5000, backOffMs: [1, 1, 1] });
+      const processor = createStripe(t.arena.settings, { timeoutMs: 5000, backOffMs: [1, 1, 1] });
+      Object.assign(t.arena, { processor });
     });
     beforeEach(() => bank.stripe.clearFaults());
     afterAll(() => bank.stripe.stop());
