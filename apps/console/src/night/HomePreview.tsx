@@ -67,7 +67,7 @@ function PreviewAtTime({ event }: { event: EventRecord }): ReactElement {
         {Object.entries(moments).map(([name, moment]) => (
           <Button
             key={name}
-            fullWidth
+            sx={{ flex: 1 }}
             size="small"
             aria-pressed={at === moment}
             variant={at === moment ? 'contained' : 'outlined'}

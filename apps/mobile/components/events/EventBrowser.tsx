@@ -7,7 +7,7 @@ import {
   type Venue,
 } from '@arena/shared';
 import { useState, type ReactNode } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import {
   AppText,
   Column,
@@ -103,57 +103,59 @@ export function EventBrowser({ venues, venueId, onVenue, onEvent, choosing }: Pr
   const events = (copy.data ?? []).filter((event) => !choosing || event.status === 'published');
   const isFiltered = filter.type !== 'all' || filter.words !== '';
   return (
-    <SectionList
-      sections={groupEvents(events, filter, nowMs).map((group) => ({ ...group, key: group.title }))}
-      keyExtractor={(event) => event.id}
-      extraData={chosenId}
-      initialNumToRender={20}
-      stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={usePullToRefresh(copy.refresh)}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <Column style={styles.header}>
-          {venues.length > 1 && (
-            <FilterPills
-              label="Venue"
-              options={venues.map(({ id, name }) => ({ value: id, label: name }))}
-              value={venueId}
-              onChange={onVenue}
+    <View style={styles.list}>
+      <SectionList
+        sections={groupEvents(events, filter, nowMs).map((group) => ({ ...group, key: group.title }))}
+        keyExtractor={(event) => event.id}
+        extraData={chosenId}
+        initialNumToRender={20}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={usePullToRefresh(copy.refresh)}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Column style={styles.header}>
+            {venues.length > 1 && (
+              <FilterPills
+                label="Venue"
+                options={venues.map(({ id, name }) => ({ value: id, label: name }))}
+                value={venueId}
+                onChange={onVenue}
+              />
+            )}
+            <Filters filter={filter} onChange={setFilter} />
+            {copy.data && <StaleNotice copy={copy} />}
+          </Column>
+        }
+        ListEmptyComponent={
+          <Loaded copy={copy} quiet>
+            {() => <NoEvents onShowAll={isFiltered ? () => setFilter(NO_FILTER) : null} />}
+          </Loaded>
+        }
+        renderSectionHeader={({ section }) => (
+          <AppText variant="label" role="heading" style={styles.label}>
+            {section.title}
+          </AppText>
+        )}
+        renderItem={({ item, section }) => (
+          <Column style={styles.item}>
+            <EventRow
+              event={item}
+              chosen={item.id === chosenId}
+              featured={section.today}
+              onPress={() => onEvent(item)}
             />
-          )}
-          <Filters filter={filter} onChange={setFilter} />
-          {copy.data && <StaleNotice copy={copy} />}
-        </Column>
-      }
-      ListEmptyComponent={
-        <Loaded copy={copy} quiet>
-          {() => <NoEvents onShowAll={isFiltered ? () => setFilter(NO_FILTER) : null} />}
-        </Loaded>
-      }
-      renderSectionHeader={({ section }) => (
-        <AppText variant="label" role="heading" style={styles.label}>
-          {section.title}
-        </AppText>
-      )}
-      renderItem={({ item, section }) => (
-        <Column style={styles.item}>
-          <EventRow
-            event={item}
-            chosen={item.id === chosenId}
-            featured={section.today}
-            onPress={() => onEvent(item)}
-          />
-        </Column>
-      )}
-    />
+          </Column>
+        )}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -gap.base, marginTop: -gap.tight },
+  // On a wrapper, because the web's refresh control would apply the list's own margins twice.
+  list: { flex: 1, marginHorizontal: -gap.base, marginTop: -gap.tight },
   content: { paddingHorizontal: gap.base, paddingBottom: gap.base },
   header: { marginBottom: gap.tight },
   label: { marginTop: gap.base, marginBottom: gap.tight },
