@@ -20,7 +20,8 @@ export const refreshProfile = (): Promise<Profile | undefined> => profiles.refre
 export async function restoreSession(): Promise<void> {
   const token = await readToken();
   useToken.setState({ token });
-  if (!token) forgetPerson();
+  // The token can be gone while saved copies remain, as after restoring a backup.
+  if (!token && profiles.read({})) forgetPerson();
 }
 
 /** Opens the sign-in page over the current screen. Resolves to false if it was closed. */

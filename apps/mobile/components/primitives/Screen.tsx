@@ -26,6 +26,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the children hold a list that scrolls by itself. */
   scroll?: boolean;
+  /** With `scroll={false}`, leaves the padding to the list, so that it scrolls from edge to edge. */
+  flush?: boolean;
   /** Uses a tablet's whole width. */
   wide?: boolean;
   /** For a pushed screen that hides the native header. */
@@ -79,7 +81,7 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill, { paddingBottom: clearance }]}>
+          <View style={[column, styles.fill, props.flush && styles.flush, { paddingBottom: clearance }]}>
             {heading}
             {children}
           </View>
@@ -136,6 +138,7 @@ const styles = StyleSheet.create({
     paddingTop: gap.base,
     gap: gap.base,
   },
+  flush: { paddingHorizontal: 0, paddingTop: 0, gap: 0 },
   narrow: { maxWidth: COLUMN_WIDTH },
   sections: { flexGrow: 1, gap: gap.section },
   titles: { gap: 0 },
