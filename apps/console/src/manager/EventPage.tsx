@@ -4,7 +4,7 @@ import { Autocomplete, Button, TextField } from '@mui/material';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useGetList, useGetOne } from 'react-admin';
-import { useSearchParams } from 'react-router-dom';
+import { Link as RouterLink, useSearchParams } from 'react-router-dom';
 import { Loaded, NothingHere, Page, showInZone, useEndpoint } from '../frame';
 import { eventName, LATEST_EVENTS } from './parts';
 
@@ -67,7 +67,11 @@ export function EventPage({ title, actions, children }: EventPageProps): ReactEl
             <NothingHere
               icon={EventIcon}
               title="No event has been published yet"
-              action={<Button href="#/events">Go to Events</Button>}
+              action={
+                <Button component={RouterLink} to="/events">
+                  Go to Events
+                </Button>
+              }
             >
               Add a venue, its outlets and their menus, then publish an event. Its figures will appear here.
             </NothingHere>

@@ -2,6 +2,7 @@ import { Button, Dialog, DialogContent, DialogTitle, type ButtonProps } from '@m
 import { useState, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { CallForm, type CallFormProps } from './CallForm';
+import { OwnClicks } from '../parts/OwnClicks';
 
 interface FormDialogProps<S extends z.ZodType> extends Omit<CallFormProps<S>, 'extraActions' | 'fillsPage'> {
   /** The button that opens it. */
@@ -16,16 +17,11 @@ export function FormDialog<S extends z.ZodType>(props: FormDialogProps<S>): Reac
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   return (
-    <>
+    <OwnClicks>
       <Button variant="outlined" {...button} onClick={() => setOpen(true)}>
         {label}
       </Button>
-      <Dialog
-        open={isOpen}
-        fullWidth
-        onClose={(_, cause) => cause === 'escapeKeyDown' && close()}
-        onClick={(click) => click.stopPropagation()}
-      >
+      <Dialog open={isOpen} fullWidth onClose={(_, cause) => cause === 'escapeKeyDown' && close()}>
         <DialogTitle>{title}</DialogTitle>
         <DialogContent>
           <CallForm
@@ -39,6 +35,6 @@ export function FormDialog<S extends z.ZodType>(props: FormDialogProps<S>): Reac
           />
         </DialogContent>
       </Dialog>
-    </>
+    </OwnClicks>
   );
 }

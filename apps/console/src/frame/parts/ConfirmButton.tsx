@@ -9,6 +9,7 @@ import {
 } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { OwnClicks } from './OwnClicks';
 
 interface ConfirmButtonProps extends Pick<
   ButtonProps,
@@ -36,17 +37,11 @@ export function ConfirmButton({
     action.reset();
   }
   return (
-    <>
+    <OwnClicks>
       <Button color="error" {...look} onClick={() => setOpen(true)}>
         {label}
       </Button>
-      <Dialog
-        open={isOpen}
-        onClose={close}
-        maxWidth="xs"
-        fullWidth
-        onClick={(click) => click.stopPropagation()}
-      >
+      <Dialog open={isOpen} onClose={close} maxWidth="xs" fullWidth>
         <DialogTitle>{question}</DialogTitle>
         <DialogContent>
           {children}
@@ -70,6 +65,6 @@ export function ConfirmButton({
           </Button>
         </DialogActions>
       </Dialog>
-    </>
+    </OwnClicks>
   );
 }

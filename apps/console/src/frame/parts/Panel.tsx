@@ -28,11 +28,13 @@ export function Section({ title, hint, actions, children }: SectionProps): React
   );
 }
 
-/** A section on a card. `flush` is for a table, which runs to the edges. */
+/** A section on a card. `flush` is for a table, which runs to the edges and can be scrolled by keyboard. */
 export function Panel({ flush, children, ...section }: SectionProps & { flush?: boolean }): ReactElement {
   return (
     <Section {...section}>
-      <Card sx={{ flex: 1, ...(flush ? { overflowX: 'auto' } : { p: 2 }) }}>{children}</Card>
+      <Card tabIndex={flush ? 0 : undefined} sx={{ flex: 1, ...(flush ? { overflowX: 'auto' } : { p: 2 }) }}>
+        {children}
+      </Card>
     </Section>
   );
 }

@@ -20,7 +20,11 @@ export function Shell({ menu, children }: { menu: ReactNode; children: ReactNode
             <MenuIcon />
           </IconButton>
           <Brand />
-          <Drawer open={openedAt === key} onClose={() => setOpenedAt(undefined)}>
+          <Drawer
+            slotProps={{ paper: { 'aria-label': 'Menu' } }}
+            open={openedAt === key}
+            onClose={() => setOpenedAt(undefined)}
+          >
             {menu}
           </Drawer>
         </Stack>

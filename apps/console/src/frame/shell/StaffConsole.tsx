@@ -9,7 +9,7 @@ import {
   useResourceDefinitions,
   type LayoutProps,
 } from 'react-admin';
-import { Navigate, Route } from 'react-router-dom';
+import { Link as RouterLink, Navigate, Route } from 'react-router-dom';
 import type { ConsoleArea } from '../area';
 import { NothingHere } from '../parts/NothingHere';
 import { Page } from '../parts/Page';
@@ -27,7 +27,11 @@ function NoSuchPage(): ReactElement {
     <Page title="Page not found">
       <NothingHere
         title="There is nothing at this address"
-        action={<Button href="#/">See tonight at a glance</Button>}
+        action={
+          <Button component={RouterLink} to="/">
+            See tonight at a glance
+          </Button>
+        }
       >
         The link may be out of date.
       </NothingHere>

@@ -88,6 +88,10 @@ export const theme = createTheme({
         footer: { ...typeScale.body, fontWeight: 700, color: palette.headline, borderBottom: 0 },
       },
     },
+    MuiTableRow: {
+      styleOverrides: { root: { '&.MuiTableRow-hover:hover': { backgroundColor: palette.inset } } },
+    },
+    MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
     MuiTable: {
       defaultProps: { size: 'small' },
       styleOverrides: { root: { '& > tbody:last-child > tr:last-child > *': { borderBottom: 0 } } },

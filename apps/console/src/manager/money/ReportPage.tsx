@@ -14,6 +14,7 @@ import { Alert, Button, Table, TableBody, TableCell, TableRow } from '@mui/mater
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useNotify } from 'react-admin';
+import { Link as RouterLink } from 'react-router-dom';
 import { downloadFile, Figure, Figures, Loaded, NothingHere, Panel, useEndpoint } from '../../frame';
 import { EventPage } from '../EventPage';
 import { TwoLines } from '../parts';
@@ -46,7 +47,14 @@ function Agreement({ report, eventId }: { report: EventReport; eventId: string }
   if (cardPence === 0 && creditPence === 0)
     return <Alert severity="success">Sales agree with the payments to the penny.</Alert>;
   return (
-    <Alert severity="error" action={<Button href={`#/books?eventId=${eventId}`}>Check the books</Button>}>
+    <Alert
+      severity="error"
+      action={
+        <Button component={RouterLink} to={`/books?eventId=${eventId}`}>
+          Check the books
+        </Button>
+      }
+    >
       Sales differ from the payments by {showPounds(cardPence)} on cards and {showPounds(creditPence)} in
       credit.
     </Alert>

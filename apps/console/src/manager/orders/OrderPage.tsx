@@ -1,7 +1,7 @@
 import { getOrderFile, ORDER_MOVES, showDayAndClock, type OrderFile } from '@arena/shared';
 import { Alert, Box, Link, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { useParams } from 'react-router-dom';
+import { Link as RouterLink, useParams } from 'react-router-dom';
 import { Loaded, Page, Panel, useEndpoint, useWayBack } from '../../frame';
 import { Columns, StateTag, TwoLines } from '../parts';
 import { OrderLines } from './OrderLines';
@@ -37,7 +37,9 @@ function Facts({ order }: { order: OrderFile }): ReactElement {
       <Fact label="Fan">
         <TwoLines under={order.buyerEmail}>
           {order.userId ? (
-            <Link href={`#/people/${order.userId}`}>{order.buyerName}</Link>
+            <Link component={RouterLink} to={`/people/${order.userId}`}>
+              {order.buyerName}
+            </Link>
           ) : (
             'Deleted account'
           )}
@@ -51,7 +53,7 @@ function Facts({ order }: { order: OrderFile }): ReactElement {
       <Fact label="Payment reference">{order.paymentRef}</Fact>
       {order.paidWith.map(({ id, orderCode, outletName }) => (
         <Fact key={id} label="In the same payment">
-          <Link href={`#/orders/${id}`}>{`${orderCode} · ${outletName}`}</Link>
+          <Link component={RouterLink} to={`/orders/${id}`}>{`${orderCode} · ${outletName}`}</Link>
         </Fact>
       ))}
     </Stack>

@@ -29,7 +29,7 @@ export function PersonList(): ReactElement {
       />
       <Column source="email" sx={{ overflowWrap: 'anywhere', width: '30%' }} />
       <Column source="role" render={({ role }) => <Tag tone={ROLE_TONES[role]}>{ROLE_NAMES[role]}</Tag>} />
-      <Column label="Lanes" render={showLanes} />
+      <Column label="Lanes" sx={{ minWidth: 200 }} render={showLanes} />
       <Column
         source="creditPence"
         label="Credit"

@@ -1,6 +1,7 @@
 import { getGlance, ORDER_STATE_LOOK, showPounds, sumOf, type Glance } from '@arena/shared';
 import { Alert, Box, Button, Stack, Typography } from '@mui/material';
 import { lazy, Suspense, type ReactElement } from 'react';
+import { Link as RouterLink } from 'react-router-dom';
 import { Figure, Figures, Loaded, NothingHere, Panel, Section, useEndpoint } from '../../frame';
 import { EventPage } from '../EventPage';
 import { Columns, counted } from '../parts';
@@ -17,12 +18,26 @@ function ToDecide({ glance: { failedRefunds, uncollected } }: { glance: Glance }
   return (
     <Stack gap={1}>
       {failedRefunds > 0 && (
-        <Alert severity="error" action={<Button href="#/refunds">See refunds</Button>}>
+        <Alert
+          severity="error"
+          action={
+            <Button component={RouterLink} to="/refunds">
+              See refunds
+            </Button>
+          }
+        >
           {counted(failedRefunds, 'card refund')} failed.
         </Alert>
       )}
       {uncollected > 0 && (
-        <Alert severity="warning" action={<Button href="#/uncollected">Decide</Button>}>
+        <Alert
+          severity="warning"
+          action={
+            <Button component={RouterLink} to="/uncollected">
+              Decide
+            </Button>
+          }
+        >
           {counted(uncollected, 'order')} left uncollected at past events.
         </Alert>
       )}
@@ -102,7 +117,7 @@ function LiveFigures({ eventId }: { eventId: string }): ReactElement {
           <Section
             title="Lanes"
             actions={
-              <Button size="small" href="#/lane-conflicts">
+              <Button size="small" component={RouterLink} to="/lane-conflicts">
                 Lane conflicts
               </Button>
             }
