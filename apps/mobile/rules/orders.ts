@@ -29,6 +29,9 @@ export const needsId = (order: Order): boolean =>
 export const canCancel = (order: Order, nowMs: number): boolean =>
   order.cancellableUntil !== null && nowMs < Date.parse(order.cancellableUntil);
 
+export const inLaneOrder = (orders: readonly Order[]): Order[] =>
+  [...orders].sort((a, b) => a.laneCode.localeCompare(b.laneCode));
+
 /** "2 × Cola (Large), Chips" */
 export const showLines = (lines: readonly OrderLine[]): string =>
   lines.map((line) => `${line.qty > 1 ? `${line.qty} × ` : ''}${showItemName(line)}`).join(', ');

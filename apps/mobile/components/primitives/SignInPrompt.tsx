@@ -8,12 +8,11 @@ import { FailureNotice } from './Notice';
 interface Props {
   title: string;
   message: string;
-  onSignedIn?: () => void;
 }
 
 /** Signing in happens over the current screen, so the person ends up where they were. */
-export function SignInPrompt({ title, message, onSignedIn }: Props): ReactNode {
-  const { run, busy, failure } = useAction(async () => (await signIn()) && onSignedIn?.());
+export function SignInPrompt({ title, message }: Props): ReactNode {
+  const { run, busy, failure } = useAction(signIn);
   return (
     <Column>
       <FailureNotice failure={failure} />

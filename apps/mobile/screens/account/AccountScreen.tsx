@@ -7,13 +7,12 @@ import { CreditBalance } from '../../components/account/CreditBalance';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { OrderRow } from '../../components/orders/OrderRow';
 import { useServerNow } from '../../hooks/useServerNow';
-import type { TabProps } from '../../navigation/types';
 import { isToCollect } from '../../rules/orders';
 import { useToken } from '../../stores/frame/token';
 import { refreshLatestOrders, useLatestOrders } from '../../stores/orders';
-import { profiles, useProfileCopy } from '../../stores/session';
+import { useProfileCopy } from '../../stores/session';
 
-export function AccountScreen({ navigation }: TabProps<'Account'>): ReactNode {
+export function AccountScreen(): ReactNode {
   const { token, refused } = useToken();
   const copy = useProfileCopy();
 
@@ -24,7 +23,6 @@ export function AccountScreen({ navigation }: TabProps<'Account'>): ReactNode {
         <SignInPrompt
           title="Sign in or create an account"
           message="Order ahead, play for prizes and keep your credit. You can look around without one."
-          onSignedIn={() => profiles.read({})?.role === 'lane_staff' && navigation.navigate('Lane')}
         />
       </Screen>
     );

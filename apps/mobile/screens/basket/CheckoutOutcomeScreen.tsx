@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServerNow } from '../../hooks/useServerNow';
 import { openOverTabs } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
-import { showLines } from '../../rules/orders';
+import { inLaneOrder, showLines } from '../../rules/orders';
 import { abandonPayment, absorbCheckout, checkouts, isFinal } from '../../stores/payment';
 import { counted } from '../../utils/wording';
 
@@ -24,7 +24,7 @@ export function CheckoutOutcomeScreen({ route }: ScreenProps<'CheckoutOutcome'>)
   useEffect(() => {
     if (!final) return;
     closePaymentPage();
-    const [first] = absorbCheckout(checkout).orders;
+    const [first] = inLaneOrder(absorbCheckout(checkout).orders);
     if (checkout.state !== 'paid' || !first) return;
     feel('success');
     openOverTabs('OrderStatus', { orderId: first.id });
@@ -68,7 +68,8 @@ function wordsFor(
 function Outcome({ checkout }: { checkout: Checkout }): ReactNode {
   const [title, text] = wordsFor(checkout, useServerNow());
   const cancelled = checkout.state === 'cancelled';
-  const { orders } = checkout;
+  const orders = inLaneOrder(checkout.orders);
+  const creditPence = sumOf(orders, (order) => order.creditUsedPence);
   return (
     <>
       <Ticket
@@ -93,6 +94,9 @@ function Outcome({ checkout }: { checkout: Checkout }): ReactNode {
         {orders.map((order) => (
           <Amount key={order.id} label={showLines(order.lines)} pence={order.subtotalPence} />
         ))}
+        {creditPence > 0 && (
+          <Amount label={cancelled ? 'Credit (not taken)' : 'Credit'} pence={-creditPence} />
+        )}
       </Card>
     </>
   );

@@ -13,7 +13,7 @@ import { noteCrashContext } from '../../device/crash-reports';
 import { lightUp } from '../../device/ticket-light';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
-import { isToCollect, wasPaid } from '../../rules/orders';
+import { inLaneOrder, isToCollect, wasPaid } from '../../rules/orders';
 import { useChosenEventId } from '../../stores/choice';
 import { useNetwork } from '../../stores/frame/network';
 import { useLatestOrders, useOrder } from '../../stores/orders';
@@ -42,9 +42,7 @@ function OrderStatus({ order, onSwitch }: { order: Order; onSwitch: (orderId: st
   const nowMs = useServerNow();
   const eventId = useChosenEventId();
   const toCollect = isToCollect(order, nowMs);
-  const siblings = useLatestOrders()
-    .filter(({ checkoutId }) => checkoutId === order.checkoutId)
-    .sort((a, b) => a.laneCode.localeCompare(b.laneCode));
+  const siblings = inLaneOrder(useLatestOrders().filter(({ checkoutId }) => checkoutId === order.checkoutId));
   useTicketLight(toCollect);
 
   return (
