@@ -78,6 +78,7 @@ test('an editor grants credit, refunds part of an order, and exports a report th
   await test.step('a part refund shows its shares first', async () => {
     await goTo(page, 'Orders');
     await page.getByLabel('Either code, or email').fill(order.collectionCode.toLowerCase());
+    await expect(page).toHaveURL(new RegExp(order.collectionCode, 'i'));
     await expect(page.getByText('1 order, newest first')).toBeVisible();
     await page.getByRole('link', { name: `Open ${order.orderCode}` }).click();
     await press(page, 'Refund');

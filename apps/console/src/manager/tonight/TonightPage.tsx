@@ -126,7 +126,7 @@ function LiveFigures({ eventId }: { eventId: string }): ReactElement {
               <NothingHere title="No outlet trades at this event">List some on the event’s page.</NothingHere>
             )}
             <Box
-              sx={{ display: 'grid', gap: 1, gridTemplateColumns: 'repeat(auto-fill, minmax(240px, 1fr))' }}
+              sx={{ display: 'grid', gap: 1, gridTemplateColumns: 'repeat(auto-fill, minmax(280px, 1fr))' }}
             >
               {glance.lanes.map((lane) => (
                 <LaneCard key={lane.outletId} lane={lane} eventId={eventId} />
