@@ -11,6 +11,8 @@ export function openServerPool(connectionString: string): PostgresPool {
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
+    // Plans are kept while tables grow, so they must favour indexes from the start. No query is long enough for JIT to pay.
+    options: '-c random_page_cost=1.1 -c jit=off',
     types: {
       getTypeParser: (id: number) => TYPE_PARSERS[id] ?? pg.types.getTypeParser(id),
     } as pg.CustomTypesConfig,

@@ -1,6 +1,7 @@
 import type { Checkout, CheckoutRequest, MenuItem } from '@arena/shared';
 import { statement } from '../../data/statement';
 import { nowInstant, type Arena } from '../arena';
+import { batched } from '../batched';
 import { found } from '../refusal';
 import { dealsJson, type DealRow } from '../shop/deals';
 import { slotsJson, type EventRow, type SlotRow } from '../shop/menu';
@@ -32,40 +33,44 @@ export interface CheckoutFacts extends EventRow {
 }
 
 const WITHIN_PERSON_LIMIT = `(f.per_person_limit is null or f.per_person_limit >
-  coalesce((select t.used from offer_tallies t where t.user_id = $2 and t.offer_id = f.id), 0))`;
+  coalesce((select t.used from offer_tallies t where t.user_id = r.user_id and t.offer_id = f.id), 0))`;
 
-const selectFacts = statement<CheckoutFacts>(`
-  select e.status, e.ends_at, v.time_zone,
-    (select credit_pence - credit_held_pence from users where id = $2) as credit_pence,
-    (select json_build_object('id', c.id, 'basketHash', c.basket_hash)
-     from checkouts c where c.user_id = $2 and c.idempotency_key = $3) as same_key,
-    (select json_build_object('id', c.id, 'state', ${SHOWN_CHECKOUT_STATE}, 'expiresAt', c.expires_at)
-     from checkouts c where c.user_id = $2 and c.state in ('open', 'claimed')) as unpaid,
-    (select coalesce(json_agg(json_build_object(
-       'id', i.id, 'outletId', i.outlet_id, 'category', i.category, 'name', i.name, 'option', i.option,
-       'pricePence', i.price_pence, 'vatPercent', i.vat_percent, 'ageRestricted', i.age_restricted,
-       'allergens', i.allergens, 'available', i.available, 'stockLeft', i.stock_left, 'paused', i.paused)), '[]')
-     from listed_items i where i.event_id = $1 and i.id = any($4::uuid[])) as items,
-    ${slotsJson('s.id = any($5::uuid[])')} as slots,
-    ${dealsJson('$6::timestamptz', WITHIN_PERSON_LIMIT)} as deals
-  from events e join venues v on v.id = e.venue_id
-  where e.id = $1 and e.status <> 'draft' and not e.retired`);
+const selectFacts = statement<{ facts: CheckoutFacts | null }>(`
+  select (
+    select json_build_object('status', e.status, 'endsAt', e.ends_at, 'timeZone', v.time_zone,
+      'creditPence', (select credit_pence - credit_held_pence from users where id = r.user_id),
+      'sameKey', (select json_build_object('id', c.id, 'basketHash', c.basket_hash)
+        from checkouts c where c.user_id = r.user_id and c.idempotency_key = r.key),
+      'unpaid', (select json_build_object('id', c.id, 'state', ${SHOWN_CHECKOUT_STATE}, 'expiresAt', c.expires_at)
+        from checkouts c where c.user_id = r.user_id and c.state in ('open', 'claimed')),
+      'items', (select coalesce(json_agg(json_build_object(
+          'id', i.id, 'outletId', i.outlet_id, 'category', i.category, 'name', i.name, 'option', i.option,
+          'pricePence', i.price_pence, 'vatPercent', i.vat_percent, 'ageRestricted', i.age_restricted,
+          'allergens', i.allergens, 'available', i.available, 'stockLeft', i.stock_left, 'paused', i.paused)), '[]')
+        from listed_items i where i.event_id = r.event_id and i.id = any(r.item_ids)),
+      'slots', ${slotsJson('s.id = any(r.slot_ids)')},
+      'deals', ${dealsJson('$2::timestamptz', WITHIN_PERSON_LIMIT)})
+    from events e join venues v on v.id = e.venue_id
+    where e.id = r.event_id and e.status <> 'draft' and not e.retired
+  ) as facts
+  from json_to_recordset($1::text::json)
+    as r (position int, user_id uuid, event_id uuid, key uuid, item_ids uuid[], slot_ids uuid[])
+  order by r.position`);
 
-export async function readCheckoutFacts(
+const findFacts = batched(async (arena, asked: readonly { userId: string; request: CheckoutRequest }[]) => {
+  const rows = asked.map(({ userId, request }, position) => ({
+    position,
+    user_id: userId,
+    event_id: request.eventId,
+    key: request.idempotencyKey,
+    item_ids: request.lines.map((line) => line.menuItemId),
+    slot_ids: request.slotIds,
+  }));
+  return selectFacts(arena.db, JSON.stringify(rows), nowInstant(arena));
+});
+
+export const readCheckoutFacts = async (
   arena: Arena,
   userId: string,
   request: CheckoutRequest,
-): Promise<CheckoutFacts> {
-  const { eventId, idempotencyKey, lines, slotIds } = request;
-  const itemIds = lines.map((line) => line.menuItemId);
-  const [facts] = await selectFacts(
-    arena.db,
-    eventId,
-    userId,
-    idempotencyKey,
-    itemIds,
-    slotIds,
-    nowInstant(arena),
-  );
-  return found(facts, 'event');
-}
+): Promise<CheckoutFacts> => found((await findFacts(arena, { userId, request })).facts, 'event');

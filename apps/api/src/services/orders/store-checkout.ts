@@ -10,6 +10,7 @@ import {
 import { v7 as timeOrderedId } from 'uuid';
 import { statement } from '../../data/statement';
 import type { Arena } from '../arena';
+import { batched } from '../batched';
 import { newCode, newSecret } from '../secrets';
 import type { SlotRow } from '../shop/menu';
 import { topics } from '../watching';
@@ -19,48 +20,63 @@ const ORDER_CODE_LENGTH = 5;
 
 // One statement, so that the rows everyone wants (stock, slots, offers) stay locked for no round trip. The last line
 // fixes the order of the writes, with those rows last. Constraints refuse whatever another checkout took first.
-const insertCheckout = statement(`
-  with checkout as (
-    insert into checkouts (id, user_id, event_id, idempotency_key, basket_hash, state, card_pence, credit_pence,
-      age_confirmed, cancels_together, page_secret, created_at, expires_at, settle_at)
-    values ($1, $2, $3, $4, $5, 'open', $6, $7, $8, $9, $10, $11, $12, $13)
-    returning id
+const insertCheckouts = statement(`
+  with new_checkouts as (
+    insert into checkouts select * from json_populate_recordset(null::checkouts, $1::text::json)
+    returning id, user_id, event_id, credit_pence, created_at
   ), new_orders as (
     insert into orders (id, checkout_id, user_id, event_id, outlet_id, slot_id, slot_start, state, order_code,
       collection_code, discount_pence, subtotal_pence, credit_used_pence, paid_pence, moved_at, created_at)
-    select id, $1, $2, $3, outlet_id, slot_id, slot_start, 'pending_payment', order_code,
-      collection_code, discount_pence, credit_used_pence + paid_pence, credit_used_pence, paid_pence, $11, $11
-    from json_populate_recordset(null::orders, $14::text::json)
-    returning id, slot_id
+    select o.id, c.id, c.user_id, c.event_id, outlet_id, slot_id, slot_start, 'pending_payment', order_code,
+      collection_code, discount_pence, credit_used_pence + paid_pence, credit_used_pence, paid_pence, c.created_at, c.created_at
+    from json_populate_recordset(null::orders, $2::text::json) o join new_checkouts c on c.id = o.checkout_id
+    returning id, event_id, slot_id, state, created_at
   ), steps as (
-    insert into order_steps (order_id, state, at) select id, 'pending_payment', $11 from new_orders returning 1
+    insert into order_steps (order_id, state, at) select id, state, created_at from new_orders returning 1
   ), lines as (
-    insert into order_lines select * from json_populate_recordset(null::order_lines, $15::text::json)
-    returning menu_item_id, qty
+    insert into order_lines select * from json_populate_recordset(null::order_lines, $3::text::json)
+    returning order_id, menu_item_id, qty
   ), uses as (
-    insert into offer_uses select * from json_populate_recordset(null::offer_uses, $16::text::json) returning offer_id
+    insert into offer_uses select * from json_populate_recordset(null::offer_uses, $4::text::json)
+    returning checkout_id, offer_id
   ), credit as (
-    update users set credit_held_pence = credit_held_pence + $7 where id = $2 and $7 > 0 returning 1
+    update users u set credit_held_pence = credit_held_pence + (select credit_pence from new_checkouts where user_id = u.id)
+    where id = any(array(select user_id from new_checkouts where credit_pence > 0))
+    returning 1
   ), stock as (
     insert into event_items as x (event_id, menu_item_id, stock_taken)
-    select $3, menu_item_id, qty from lines order by menu_item_id
+    select o.event_id, l.menu_item_id, sum(l.qty) from lines l join new_orders o on o.id = l.order_id
+    group by 1, 2 order by 1, 2
     on conflict (event_id, menu_item_id) do update set stock_taken = x.stock_taken + excluded.stock_taken
     returning 1
   ), places as (
-    update slots set taken = taken + 1 where id = any(array(
+    update slots s set taken = taken + (select count(*) from new_orders where slot_id = s.id) where id = any(array(
       select id from slots where id = any(array(select slot_id from new_orders)) order by id for no key update))
     returning 1
   ), counted as (
-    update offers set used = used + 1 where id = any(array(
+    update offers f set used = used + (select count(*) from uses where offer_id = f.id) where id = any(array(
       select id from offers where id = any(array(select offer_id from uses)) order by id for no key update))
     returning id, per_person_limit
   ), tallies as (
-    insert into offer_tallies as t (user_id, offer_id, used, allowed) select $2, id, 1, per_person_limit from counted
+    insert into offer_tallies as t (user_id, offer_id, used, allowed)
+    select c.user_id, f.id, 1, f.per_person_limit
+    from uses u join counted f on f.id = u.offer_id join new_checkouts c on c.id = u.checkout_id
     on conflict (user_id, offer_id) do update set used = t.used + 1, allowed = excluded.allowed
     returning 1
   )
-  select (select count(*) from checkout) + (select count(*) from steps) + (select count(*) from credit)
+  select (select count(*) from new_checkouts) + (select count(*) from steps) + (select count(*) from credit)
     + (select count(*) from stock) + (select count(*) from places) + (select count(*) from tallies) as writes`);
+
+/** Each checkout is its rows of checkouts, orders, order_lines and offer_uses. */
+const insertCheckout = batched(
+  async (arena, checkouts: readonly [object[], object[], object[], object[]][]) => {
+    await insertCheckouts(
+      arena.db,
+      ...[0, 1, 2, 3].map((table) => JSON.stringify(checkouts.flatMap((rows) => rows[table]))),
+    );
+    return checkouts.map(() => null);
+  },
+);
 
 export interface NewCheckout {
   userId: string;
@@ -83,6 +99,7 @@ export async function storeCheckout(
   }));
   const orders = parts.map(({ orderId, slot, lines }) => ({
     id: orderId,
+    checkout_id: id,
     outlet_id: slot.outletId,
     slot_id: slot.id,
     slot_start: slot.startsAt,
@@ -124,28 +141,24 @@ export async function storeCheckout(
   }));
   const now = arena.clock.now();
   const expiresAt = toInstant(now + LIMITS.paymentMinutes * MINUTE_MS);
-  await insertCheckout(
-    arena.db,
-    ...[
-      id,
-      userId,
-      request.eventId,
-      request.idempotencyKey,
-      basketHash,
-      quote.toPayPence,
-      quote.creditUsedPence,
-    ],
-    ...[
-      request.ageConfirmed,
-      uses.some((use) => use.order_ids.length > 1),
-      newSecret(),
-      toInstant(now),
-      expiresAt,
-    ],
+  const checkout = {
+    id,
+    user_id: userId,
+    event_id: request.eventId,
+    idempotency_key: request.idempotencyKey,
+    basket_hash: basketHash,
+    state: 'open',
+    card_pence: quote.toPayPence,
+    credit_pence: quote.creditUsedPence,
+    age_confirmed: request.ageConfirmed,
+    cancels_together: uses.some((use) => use.order_ids.length > 1),
+    page_secret: newSecret(),
+    created_at: toInstant(now),
+    expires_at: expiresAt,
     // With nothing to pay, the sweep finishes it at once if this process does not.
-    quote.toPayPence === 0 ? toInstant(now) : expiresAt,
-    ...[orders, orderLines, uses].map((rows) => JSON.stringify(rows)),
-  );
+    settle_at: quote.toPayPence === 0 ? toInstant(now) : expiresAt,
+  };
+  await insertCheckout(arena, [[checkout], orders, orderLines, uses]);
   arena.changes.announce(topics.ordersOf(userId));
   return id;
 }
