@@ -1,5 +1,6 @@
 import { getProfile, quizRecords, quizScreenPath, toInstant } from '@arena/shared';
 import type { Page } from '@playwright/test';
+import { DRINK, expectState, fillBasket } from './ordering/steps';
 import { expect, expectAccessible, shownText, test } from './support';
 
 const TITLE = 'The encore quiz';
@@ -93,7 +94,10 @@ test('an editor publishes a quiz, two fans play, the draw runs, and the winner s
   await expectAccessible(staff);
 
   await press(ada, 'Order food and drink');
-  await demo.buy(winner, event, { 'Flat White': 1 });
-  expect((await winner.call(getProfile)).creditPence).toBe(1000 - 360);
+  await fillBasket(ada, DRINK);
+  await expect(ada.getByTestId('To pay')).toContainText('£0.00');
+  await press(ada, /^Place order/);
+  await expectState(ada, 'Paid');
+  expect((await winner.call(getProfile)).creditPence).toBe(1000 - 700);
   expect((await loser.call(getProfile)).creditPence).toBe(0);
 });

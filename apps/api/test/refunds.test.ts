@@ -138,3 +138,12 @@ test('Mark ready passes through preparing on the record, and undo does not reope
     'preparing',
   ]);
 });
+
+test('a refund key used again for other lines is refused', async () => {
+  const { refund, order } = await paidOrder();
+  const idempotencyKey = randomUUID();
+  const some = (qty) => refund({ idempotencyKey, lines: [{ orderLineId: order.lines[0].id, qty }] });
+  await some(1);
+  expect((await some(1)).lines[0].refundedQty).toBe(1);
+  expect((await refusalOf(some(2))).code).toBe('key_reused');
+});

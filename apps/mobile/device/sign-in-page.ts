@@ -6,7 +6,7 @@ import { onServer } from '../config/settings';
 /** Opens the server's sign-in page. Resolves to a token, or to null if the page was closed. */
 export async function askForToken(): Promise<string | null> {
   const { clientId, nativeRedirect, webRedirectPath } = SIGN_IN.app;
-  const redirectUri = Platform.OS === 'web' ? onServer(webRedirectPath) : nativeRedirect;
+  const redirectUri = Platform.OS === 'web' ? window.location.origin + webRedirectPath : nativeRedirect;
   const request = new AuthRequest({ clientId, redirectUri });
   const result = await request.promptAsync(
     { authorizationEndpoint: onServer(SIGN_IN.authorizePath) },

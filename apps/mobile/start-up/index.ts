@@ -1,7 +1,6 @@
 import { useFrameStartUp } from './frame';
 import { useLaneStartUp } from './lane';
 import { useNightStartUp } from './night';
-import { useOffersStartUp } from './offers';
 import { useOrderingStartUp } from './ordering';
 import { useQuizStartUp } from './quiz';
 
@@ -10,7 +9,6 @@ export function StartUp(): null {
   useFrameStartUp();
   useLaneStartUp();
   useNightStartUp();
-  useOffersStartUp();
   useOrderingStartUp();
   useQuizStartUp();
   return null;

@@ -65,7 +65,7 @@ function MoveButton({ event: { id, startsAt, version, timeZone } }: Props): Reac
     >
       <Typography mb={1}>
         Doors, the end, slots, offers and content move by as much as the start. Orders keep their codes, and
-        Home tells fans of the change. A quiz keeps its own times.
+        Home tells fans of the change. A quiz moves too, unless someone has played it.
       </Typography>
       <VenueTimeInput source="startsAt" label="New start" timeZone={timeZone} />
     </FormDialog>

@@ -11,7 +11,7 @@ import { Questions } from './Questions';
 import { QuizInputs } from './QuizInputs';
 import { QuizState } from './QuizList';
 
-const DEFAULTS = {
+const NEW_QUIZ = {
   secondsPerQuestion: 15,
   passMark: 60,
   showsAnswers: true,
@@ -96,7 +96,7 @@ function Parts({ quiz, form }: { quiz: QuizRecord; form: ReactElement }): ReactE
 export const QuizPage = (): ReactElement => (
   <RecordForm
     stay
-    defaultValues={DEFAULTS}
+    defaultValues={NEW_QUIZ}
     deleteWarning="Its questions are deleted too. A quiz that someone has played cannot be deleted."
     transform={(values) =>
       (values as QuizRecord).prizeKind === 'none' ? values : { ...values, showsAnswers: false }

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText, Card, Column, Icon, Row, Tag, type IconName } from '..';
 import { feel } from '../../device/haptics';
 import { corner, palette, type Tone } from '../../theme';
-import { Confetti } from '../prizes/Confetti';
+import { TickerTape } from '../prizes/TickerTape';
 import { PopIn } from './PopIn';
 
 function markOf({ choice, correctChoice, voidReason }: MarkedQuestion): {
@@ -71,7 +71,7 @@ export function Verdict({ marked }: { marked: MarkedQuestion }): ReactNode {
         </AppText>
       </Column>
       {marked.explanation ? <AppText centred>{marked.explanation}</AppText> : null}
-      {tone === 'good' && <Confetti />}
+      {tone === 'good' && <TickerTape />}
     </Column>
   );
 }

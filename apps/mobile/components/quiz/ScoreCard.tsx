@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText, Card, Row } from '..';
 import { gap, palette } from '../../theme';
-import { Confetti } from '../prizes/Confetti';
+import { TickerTape } from '../prizes/TickerTape';
 import { PopIn } from './PopIn';
 
 const SIZE = 148;
@@ -66,7 +66,7 @@ export function ScoreCard({ title, result }: { title: string; result: QuizResult
           </View>
         ))}
       </Row>
-      {share >= 0.7 && <Confetti />}
+      {share >= 0.7 && <TickerTape />}
     </Card>
   );
 }

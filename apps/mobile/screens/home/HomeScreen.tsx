@@ -28,12 +28,12 @@ function ChosenHome({ eventId, onChoose }: { eventId: string; onChoose: () => vo
   return (
     <AccentContext value={readableAccent(copy.data.event.accent)}>
       <Screen onRefresh={copy.refresh}>
+        <LiveTickets eventId={eventId} />
         <HomeContent
           home={copy.data}
           personal={(isOn) => (
             <>
               <StaleNotice copy={copy} />
-              <LiveTickets eventId={eventId} />
               {isOn ? <SameAgain eventId={eventId} /> : <PastOrderLinks eventId={eventId} />}
             </>
           )}

@@ -5,6 +5,7 @@ import { nowInstant, type Arena } from '../arena';
 import { recordChange } from '../audit/record-change';
 import { shiftContent } from '../content';
 import { shiftOffers } from '../offers';
+import { shiftQuizzes } from '../quiz/quiz-keeper';
 import { badField } from '../refusal';
 import { topics } from '../watching';
 import { findEvent } from './listing';
@@ -31,6 +32,7 @@ export async function carryAlong(
     .where('eventId', '=', eventId)
     .execute();
   await shiftOffers(tx, eventId, shiftMs);
+  await shiftQuizzes(tx, eventId, shiftMs);
   await shiftContent(tx, eventId, shiftMs);
   tx.changes.announce(topics.timetable);
   // No fan has seen a draft's date.

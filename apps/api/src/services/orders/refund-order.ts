@@ -102,6 +102,14 @@ async function storeRefund(tx: Arena, order: Order, parts: Part[], request: Refu
   return { id: refundId, cardPence, creditPence };
 }
 
+async function coversLines(tx: Arena, refundId: string, asked: RefundRequest['lines']): Promise<boolean> {
+  if (!asked) return true;
+  const made = await tx.db.selectFrom('refundLines').selectAll().where('refundId', '=', refundId).execute();
+  return asked.every(({ orderLineId, qty }) =>
+    made.some((line) => line.orderLineId === orderLineId && line.qty === qty),
+  );
+}
+
 /** Records a refund and returns its id. Its card part is still to be sent. */
 export async function recordRefund(tx: Arena, orderId: string, request: RefundOrder): Promise<string> {
   const order = found(
@@ -114,8 +122,12 @@ export async function recordRefund(tx: Arena, orderId: string, request: RefundOr
     .where('checkoutId', '=', order.checkoutId)
     .where('idempotencyKey', '=', request.idempotencyKey)
     .executeTakeFirst();
-  if (earlier?.orderId === orderId) return earlier.id;
-  if (earlier) throw conflict('key_reused', 'That refund was for a different order.');
+  if (earlier?.orderId === orderId && (await coversLines(tx, earlier.id, request.lines))) return earlier.id;
+  if (earlier)
+    throw conflict(
+      'key_reused',
+      'A different refund has already been made. Check the order and start again.',
+    );
 
   const parts = chooseParts(order, request.lines);
   const { id, cardPence, creditPence } = await storeRefund(tx, order, parts, request);

@@ -32,7 +32,7 @@ function Piece({ index, flight }: { index: number; flight: SharedValue<number> }
 }
 
 /** One burst over its parent. A phone set to reduce motion gets none. */
-export function Confetti(): ReactNode {
+export function TickerTape(): ReactNode {
   const flight = useSharedValue(0);
   useEffect(() => flight.set(withTiming(1, { duration: 1600, easing: Easing.out(Easing.quad) })), [flight]);
   if (useReducedMotion()) return null;
