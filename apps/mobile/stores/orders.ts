@@ -38,9 +38,14 @@ export function useOrder(id: string): Copy<Order> {
   return listed ? { ...list, data: listed } : older;
 }
 
+/** Orders as the fan last heard of them. A notice is whatever the poll finds different. */
+let told = NONE;
+
 /** Saves orders that another call returned, ahead of the poll. */
 export function keepOrders(orders: Order[]): void {
   if (orders.length === 0) return;
+  // A new order can change before the poll first sees it.
+  told = [...told, ...orders.filter((order) => told.every(({ id }) => id !== order.id))];
   const known = readLatestOrders();
   const added = orders.filter((order) => known.every(({ id }) => id !== order.id));
   const updated = known.map((old) => orders.find(({ id }) => id === old.id) ?? old);
@@ -61,11 +66,11 @@ export async function fetchOrdersAfter(after: string): Promise<{ rows: Order[]; 
 }
 
 export const orderPushSource: PushSource = (emit) => {
-  let told = readLatestOrders();
+  told = readLatestOrders();
   return startHeldPoll({
     ask: (seen, signal) => client.call(watchOrders, { query: { seen } }, { signal }),
     onReply(reply) {
-      const news = orderNews(told, reply.value);
+      const news = orderNews([...told, ...readLatestOrders()], reply.value);
       told = reply.value;
       latest.put(LATEST, reply);
       news.forEach(emit);
