@@ -2,10 +2,15 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AccountParams } from './routes/account';
+import type { ContestsParams } from './routes/contests';
+import type { DiscoverParams } from './routes/discover';
 import type { LaneParams } from './routes/lane';
+import type { LightshowParams } from './routes/lightshow';
 import type { NightParams } from './routes/night';
 import type { OffersParams } from './routes/offers';
 import type { OrderingParams } from './routes/ordering';
+import type { PhotosParams } from './routes/photos';
 import type { QuizParams } from './routes/quiz';
 
 export type TabParams = {
@@ -20,7 +25,12 @@ export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } 
   NightParams &
   LaneParams &
   OffersParams &
-  QuizParams;
+  QuizParams &
+  AccountParams &
+  ContestsParams &
+  DiscoverParams &
+  LightshowParams &
+  PhotosParams;
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 

@@ -10,6 +10,12 @@ import { content } from './008-content';
 import { prizes } from './009-prizes';
 import { quiz } from './010-quiz';
 import { manager } from './011-manager';
+import { competitions } from './012-competitions';
+import { polls } from './013-polls';
+import { photos } from './014-photos';
+import { lightshow } from './015-lightshow';
+import { guide } from './016-guide';
+import { hockey } from './017-hockey';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '001-venues': venues,
@@ -23,4 +29,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   '009-prizes': prizes,
   '010-quiz': quiz,
   '011-manager': manager,
+  '012-competitions': competitions,
+  '013-polls': polls,
+  '014-photos': photos,
+  '015-lightshow': lightshow,
+  '016-guide': guide,
+  '017-hockey': hockey,
 };

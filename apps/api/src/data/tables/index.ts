@@ -1,9 +1,15 @@
+import type { CompetitionsTables } from './competitions';
 import type { ContentTables } from './content';
+import type { GuideTables } from './guide';
+import type { HockeyTables } from './hockey';
 import type { LaneTables } from './lane';
+import type { LightshowTables } from './lightshow';
 import type { ManagerTables } from './manager';
 import type { MediaTables } from './media';
 import type { OrderTables } from './orders';
 import type { PeopleTables } from './people';
+import type { PhotosTables } from './photos';
+import type { PollsTables } from './polls';
 import type { PrizesTables } from './prizes';
 import type { QuizTables } from './quiz';
 import type { ShopTables } from './shop';
@@ -22,4 +28,10 @@ export interface Tables
     MediaTables,
     ContentTables,
     PrizesTables,
-    QuizTables {}
+    QuizTables,
+    CompetitionsTables,
+    PollsTables,
+    PhotosTables,
+    LightshowTables,
+    GuideTables,
+    HockeyTables {}

@@ -1,0 +1,3 @@
+import { fromSql } from './from-sql';
+
+export const competitions = fromSql(`select 1`);

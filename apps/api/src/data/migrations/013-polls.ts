@@ -1,0 +1,3 @@
+import { fromSql } from './from-sql';
+
+export const polls = fromSql(`select 1`);

@@ -1,0 +1,3 @@
+import { fromSql } from './from-sql';
+
+export const lightshow = fromSql(`select 1`);

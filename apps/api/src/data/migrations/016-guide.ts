@@ -1,0 +1,3 @@
+import { fromSql } from './from-sql';
+
+export const guide = fromSql(`select 1`);

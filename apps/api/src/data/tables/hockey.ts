@@ -1,0 +1,1 @@
+export type HockeyTables = Record<never, never>;

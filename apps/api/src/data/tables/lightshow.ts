@@ -1,0 +1,1 @@
+export type LightshowTables = Record<never, never>;

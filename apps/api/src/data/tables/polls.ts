@@ -1,0 +1,1 @@
+export type PollsTables = Record<never, never>;

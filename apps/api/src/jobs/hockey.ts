@@ -1,0 +1,3 @@
+import type { Sweep } from './sweep';
+
+export const hockeySweeps: Sweep[] = [];

@@ -1,0 +1,3 @@
+import type { ConsoleArea } from '../frame';
+
+export const lightshowArea: ConsoleArea = { resources: [], pages: [], menu: [] };

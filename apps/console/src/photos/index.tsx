@@ -1,0 +1,3 @@
+import type { ConsoleArea } from '../frame';
+
+export const photosArea: ConsoleArea = { resources: [], pages: [], menu: [] };

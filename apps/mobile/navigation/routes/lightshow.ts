@@ -1,0 +1,5 @@
+import type { Routes } from '../types';
+
+export type LightshowParams = Record<never, never>;
+
+export const lightshowRoutes: Routes<LightshowParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../types';
+
+export type PhotosParams = Record<never, never>;
+
+export const photosRoutes: Routes<PhotosParams> = {};
