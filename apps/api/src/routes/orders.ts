@@ -3,6 +3,7 @@ import {
   cancelMyOrder,
   DONE,
   getCheckout,
+  getCheckoutByKey,
   getMenu,
   getOrder,
   listCreditHistory,
@@ -20,6 +21,7 @@ import { cancelOwnOrder } from '../services/orders/fan-cancel';
 import {
   abandonOwnCheckout,
   ownCheckout,
+  ownCheckoutByKey,
   ownOrder,
   pastOrders,
   watchOwnOrders,
@@ -34,6 +36,7 @@ export function ordersRoutes({ arena, serve, serveShared }: Edge): void {
 
   serve(placeCheckout, ({ actor, body }) => checkOut(arena, actor.id, body));
   serve(getCheckout, ({ actor, params }) => ownCheckout(arena, actor.id, params.id));
+  serve(getCheckoutByKey, ({ actor, params }) => ownCheckoutByKey(arena, actor.id, params.key));
   serve(abandonCheckout, ({ actor, params }) => abandonOwnCheckout(arena, actor.id, params.id));
   serve(payCheckout, ({ params, body }) => payWithToken(arena, params.id, params.secret, body.token));
 

@@ -1,3 +1,4 @@
+export * from './by-key';
 export * from './checkout';
 export * from './order';
 export * from './payment-page';

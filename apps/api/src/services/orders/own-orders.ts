@@ -20,6 +20,16 @@ export const ownOrder = async (arena: Arena, userId: string, id: string): Promis
 export const ownCheckout = async (arena: Arena, userId: string, id: string): Promise<Checkout> =>
   theirs(userId, await readCheckout(arena, id), 'checkout');
 
+export async function ownCheckoutByKey(arena: Arena, userId: string, key: string): Promise<Checkout> {
+  const made = await arena.db
+    .selectFrom('checkouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('idempotencyKey', '=', key)
+    .executeTakeFirst();
+  return ownCheckout(arena, userId, found(made, 'checkout').id);
+}
+
 export async function abandonOwnCheckout(arena: Arena, userId: string, id: string): Promise<Checkout> {
   await ownCheckout(arena, userId, id);
   await stopCheckout(arena, id, 'abandoned');
