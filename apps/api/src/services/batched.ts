@@ -6,12 +6,13 @@ import type { Arena } from './arena';
 /** How long calls gather behind a batch that has not finished, in case it is stuck on a lock. */
 const LONGEST_WAIT_MS = 20;
 
-type Run<Key, Result> = (arena: Arena, keys: readonly Key[]) => Promise<Result[]>;
+type HasDb = Pick<Arena, 'db'>;
+type Run<Key, Result, Scope> = (arena: Scope, keys: readonly Key[]) => Promise<Result[]>;
 
 /** The database undid the whole batch, so each call is tried alone and only the one at fault fails. */
-async function runSharingNoFault<Key, Result>(
-  run: Run<Key, Result>,
-  arena: Arena,
+async function runSharingNoFault<Key, Result, Scope extends HasDb>(
+  run: Run<Key, Result, Scope>,
+  arena: Scope,
   keys: readonly Key[],
 ): Promise<(Result | Error)[]> {
   try {
@@ -30,7 +31,10 @@ async function runSharingNoFault<Key, Result>(
   }
 }
 
-function createLoader<Key, Result>(run: Run<Key, Result>, arena: Arena): DataLoader<Key, Result> {
+function createLoader<Key, Result, Scope extends HasDb>(
+  run: Run<Key, Result, Scope>,
+  arena: Scope,
+): DataLoader<Key, Result> {
   let running = 0;
   let sendNext: (() => void) | null = null;
   async function load(keys: readonly Key[]): Promise<(Result | Error)[]> {
@@ -59,7 +63,9 @@ function createLoader<Key, Result>(run: Run<Key, Result>, arena: Arena): DataLoa
  * Joins simultaneous calls into one round trip, and one commit. A lone call goes at once, and nothing is cached.
  * `run` writes all or nothing, and returns one result per key, in order.
  */
-export function batched<Key, Result>(run: Run<Key, Result>): (arena: Arena, key: Key) => Promise<Result> {
+export function batched<Key, Result, Scope extends HasDb = Arena>(
+  run: Run<Key, Result, Scope>,
+): (arena: Scope, key: Key) => Promise<Result> {
   const loaders = new WeakMap<Db, DataLoader<Key, Result>>();
   return (arena, key) => {
     let loader = loaders.get(arena.db);

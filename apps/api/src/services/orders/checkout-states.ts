@@ -3,6 +3,7 @@ import { statement } from '../../data/statement';
 import { atomically, nowInstant, type Arena } from '../arena';
 import { batched } from '../batched';
 import { addCredit } from '../credit/ledger';
+import { isAsked, rowWrite } from '../row-write';
 import { returnPlacesAndOffers, returnStock } from './holds';
 import { moveOrders } from './transitions';
 
@@ -51,15 +52,17 @@ export function cancelUnpaid(arena: Arena, id: string, reason: CancelReason): Pr
   });
 }
 
-const markClaimed = statement<{ id: string }>(`
-  update checkouts c set state = 'claimed'
-  where c.id = $1 and (c.state = 'claimed' or (
-    c.state = 'open' and c.expires_at > $2 and (select e.status from events e where e.id = c.event_id) = 'published'))
-  returning c.id`);
+const markClaimed = rowWrite<object>(
+  'id uuid, now timestamptz',
+  `update checkouts c set state = 'claimed' from asked
+   where ${isAsked('c.id')} and (c.state = 'claimed' or (c.state = 'open' and c.expires_at > asked.now
+     and (select e.status from events e where e.id = c.event_id) = 'published'))
+   returning asked.id as asked_id`,
+);
 
 /** Keeps a checkout from expiring while its money is captured, if it is still unpaid, in time, and its event is on. */
 export const claimCheckout = async (arena: Arena, id: string): Promise<boolean> =>
-  (await markClaimed(arena.db, id, nowInstant(arena))).length > 0;
+  (await markClaimed(arena, { id, now: nowInstant(arena) })) !== undefined;
 
 const markPaid = statement<Ended>(`
   update checkouts c set state = 'paid', settle_at = null

@@ -1,5 +1,6 @@
 import type { Db } from '../../data/database';
 import { statement } from '../../data/statement';
+import { isAsked, rowWrite } from '../row-write';
 import type { CardRefund, DeclineReason, Payment, PaymentProcessor } from './processor';
 
 /** The tokens that the sandbox's page can post, and what each does. Any other is declined. */
@@ -18,15 +19,19 @@ interface Row {
   declineReason: DeclineReason | null;
 }
 
-const insertPayment = statement<Row>(`
-  insert into sandbox_payments (ref, amount_pence, status) values ($1, $2, 'new')
-  on conflict (ref) do update set ref = excluded.ref returning *`);
+const insertPayment = rowWrite<Row>(
+  'id text, pence integer',
+  `insert into sandbox_payments (ref, amount_pence, status) select id, pence, 'new' from asked
+   on conflict (ref) do update set ref = excluded.ref returning ref as asked_id, *`,
+);
 
-const movePayment = statement<Row>(`
-  update sandbox_payments set
-    status = case when status = any($2::text[]) then $3 else status end,
-    decline_reason = case when status = any($2::text[]) then $4 else decline_reason end
-  where ref = $1 returning *`);
+const movePayment = rowWrite<Row>(
+  'id text, "from" text[], "to" text, reason text',
+  `update sandbox_payments p set
+     status = case when status = any(asked."from") then asked."to" else status end,
+     decline_reason = case when status = any(asked."from") then asked.reason else decline_reason end
+   from asked where ${isAsked('p.ref')} returning asked.id as asked_id, p.*`,
+);
 
 function toPayment(row: Row | undefined): Payment {
   if (!row) throw new Error('The sandbox has no such payment.');
@@ -42,7 +47,7 @@ const move = async (
   from: Payment['status'][],
   to: Payment['status'],
   reason?: DeclineReason,
-): Promise<Payment> => toPayment((await movePayment(db, ref, from, to, reason ?? null))[0]);
+): Promise<Payment> => toPayment(await movePayment({ db }, { id: ref, from, to, reason }));
 
 /** The pretend bank's answer to its own challenge. */
 export const answerSandboxChallenge = (db: Db, ref: string, passed: boolean): Promise<Payment> =>
@@ -63,7 +68,7 @@ export function createSandbox(db: Db): PaymentProcessor {
     name: 'sandbox',
     minimumChargePence: 0,
     create: async ({ checkoutId, amountPence }) =>
-      toPayment((await insertPayment(db, `sandbox_${checkoutId}`, amountPence))[0]),
+      toPayment(await insertPayment({ db }, { id: `sandbox_${checkoutId}`, pence: amountPence })),
     authorise({ ref }, { token }) {
       const [status, reason] = SANDBOX_CARDS.get(token) ?? ['declined', 'declined'];
       return move(db, ref, ['new'], status, reason);

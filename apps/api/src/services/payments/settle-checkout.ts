@@ -3,6 +3,7 @@ import { statement } from '../../data/statement';
 import { nowInstant, type Arena } from '../arena';
 import { cancelUnpaid } from '../orders/checkout-states';
 import { found } from '../refusal';
+import { isAsked, rowWrite } from '../row-write';
 import { sameSecret } from '../secrets';
 import { reload, selectCheckout, settle, STORED, type Settled, type StoredCheckout } from './settle-steps';
 
@@ -12,10 +13,13 @@ export const SETTLE_AGAIN_MS = 15_000;
 const PAGE_LINGERS_MS = 15 * MINUTE_MS;
 const SWEEP_BATCH = 20;
 
-const storeToken = statement<StoredCheckout>(`
-  update checkouts c set payment_token = $3, settle_at = least(c.expires_at, $5)
-  where c.id = $1 and c.page_secret = $2 and c.state = 'open' and c.payment_token is null and c.expires_at > $4
-  returning ${STORED}`);
+const storeToken = rowWrite<StoredCheckout>(
+  'id uuid, secret text, token text, now timestamptz, settle_at timestamptz',
+  `update checkouts c set payment_token = asked.token, settle_at = least(c.expires_at, asked.settle_at) from asked
+   where ${isAsked('c.id')} and c.page_secret = asked.secret
+     and c.state = 'open' and c.payment_token is null and c.expires_at > asked.now
+   returning asked.id as asked_id, ${STORED}`,
+);
 
 function pageHasClosed(arena: Arena, { state, expiresAt }: StoredCheckout): boolean {
   const ended = state === 'paid' || state === 'cancelled';
@@ -65,10 +69,8 @@ export async function payWithToken(
   secret: string,
   token?: string,
 ): Promise<PaymentProgress> {
-  const now = arena.clock.now();
-  const [first] = token
-    ? await storeToken(arena.db, id, secret, token, toInstant(now), toInstant(now + SETTLE_AGAIN_MS))
-    : [];
+  const times = { now: nowInstant(arena), settle_at: toInstant(arena.clock.now() + SETTLE_AGAIN_MS) };
+  const first = token ? await storeToken(arena, { id, secret, token, ...times }) : undefined;
   return toProgress(await settleOrLeave(arena, first ?? (await findByPageSecret(arena, id, secret))));
 }
 

@@ -5,6 +5,7 @@ import { nowInstant, type Arena } from '../arena';
 import { cancelUnpaid, claimCheckout, completeCheckout } from '../orders/checkout-states';
 import { paymentPath } from '../orders/read-orders';
 import { found } from '../refusal';
+import { isAsked, rowWrite } from '../row-write';
 import type { Payment, PaymentProcessor } from './processor';
 import { refundStrayCapture } from './settle-refund';
 
@@ -28,8 +29,11 @@ export const STORED = `c.id, c.state, c.cancel_reason, c.card_pence, c.page_secr
 
 export const selectCheckout = statement<StoredCheckout>(`select ${STORED} from checkouts c where c.id = $1`);
 
-const storeRef = statement<StoredCheckout>(`
-  update checkouts c set payment_ref = coalesce(c.payment_ref, $2) where c.id = $1 returning ${STORED}`);
+const storeRef = rowWrite<StoredCheckout>(
+  'id uuid, ref text',
+  `update checkouts c set payment_ref = coalesce(c.payment_ref, asked.ref) from asked where ${isAsked('c.id')}
+   returning asked.id as asked_id, ${STORED}`,
+);
 
 export const reload = async (arena: Arena, id: string): Promise<StoredCheckout> =>
   found((await selectCheckout(arena.db, id))[0], 'checkout');
@@ -78,7 +82,7 @@ async function drivePayment(
     ? await processor.read({ checkoutId, ref: checkout.paymentRef })
     : await processor.create({ checkoutId, amountPence });
   if (!checkout.paymentRef)
-    checkout = found((await storeRef(arena.db, checkoutId, payment.ref))[0], 'checkout');
+    checkout = found(await storeRef(arena, { id: checkoutId, ref: payment.ref }), 'checkout');
   if (payment.ref !== checkout.paymentRef || payment.amountPence !== amountPence) {
     throw new Error(`The processor's payment does not match checkout ${checkoutId}.`);
   }
