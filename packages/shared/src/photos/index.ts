@@ -1,1 +1,4 @@
-export {};
+export * from './moderation';
+export * from './photo';
+export * from './safety';
+export * from './wall';

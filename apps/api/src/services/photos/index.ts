@@ -1,0 +1,1 @@
+export { removePhotosOf } from './remove';
