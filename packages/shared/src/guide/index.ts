@@ -1,1 +1,3 @@
-export {};
+export * from './articles';
+export * from './floor-plan';
+export * from './map';

@@ -19,6 +19,7 @@ const USES = [
   `select cover_url, case when announced then ${ALWAYS} end from timed_exclusives`,
   `select concat(media_url, body), case when announced then coalesce(release_at, ${ALWAYS}) end
    from timed_exclusives`,
+  `select a.body, a.published_at from articles a join venues v on v.id = a.venue_id where not v.retired`,
 ];
 
 /** A query for each upload that is in use: its `id` as text, and the earliest `public_from`. */

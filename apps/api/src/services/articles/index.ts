@@ -1,0 +1,2 @@
+export { articleKeeper } from './article-keeper';
+export { latestNews, readArticle, readDiscover, readNews } from './read-articles';

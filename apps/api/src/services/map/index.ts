@@ -1,0 +1,2 @@
+export { pointKeeper } from './point-keeper';
+export { readVenueMap } from './read-map';
