@@ -1,5 +1,8 @@
+import { LightshowScreen } from '../../screens/lightshow/LightshowScreen';
 import type { Routes } from '../types';
 
-export type LightshowParams = Record<never, never>;
+export type LightshowParams = { Lightshow: undefined };
 
-export const lightshowRoutes: Routes<LightshowParams> = {};
+export const lightshowRoutes: Routes<LightshowParams> = {
+  Lightshow: { component: LightshowScreen, path: 'lightshow', options: { title: 'Lightshow' } },
+};

@@ -1,1 +1,3 @@
-export {};
+export * from './flash-limit';
+export * from './show';
+export * from './timeline';
