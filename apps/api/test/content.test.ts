@@ -12,6 +12,7 @@ import {
   HOUR_MS,
   MEDIA_LIMITS,
   offerRecords,
+  shiftInstant,
   UPLOAD_PATH,
 } from '@arena/shared';
 import { sql } from 'kysely';
@@ -252,8 +253,8 @@ describe('a timed release', () => {
       await add({ unlocks: 'time', unlocksAt: '2027-01-09T21:00:00Z' }),
     ];
     const other = await makeNight(t);
-    await copyContent(t.arena, night.event.id, other.event.id, DAY_MS);
-    await shiftContent(t.arena, night.event.id, HOUR_MS);
+    await copyContent(t.arena, night.event.id, other.event.id, (at) => shiftInstant(at, DAY_MS));
+    await shiftContent(t.arena, night.event.id, (at) => shiftInstant(at, HOUR_MS));
     await changeEvent({ doorsAt: '2027-01-09T19:00:00Z' });
     expect([(await read(atDoors)).releaseAt, (await read(atTime)).releaseAt]).toEqual([
       '2027-01-09T19:00:00+00:00',

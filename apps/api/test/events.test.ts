@@ -185,6 +185,7 @@ describe('Home', () => {
 });
 
 describe('copying and moving', () => {
+  const CLOCK_CHANGE_DAY = '2027-03-28T19:30:00+01:00';
   const SUMMER = '2027-04-03T19:30:00+01:00';
   beforeEach(async () => {
     await addOffer();
@@ -254,6 +255,26 @@ describe('copying and moving', () => {
     const [order] = (await reread(fan, checkout)).orders;
     expect(order).toMatchObject({ state: 'paid', collectionCode: checkout.orders[0]!.collectionCode });
     expect(JSON.stringify(order)).toContain('2027-04-03T21:00:00+01:00');
+  });
+
+  test.each([
+    [
+      'a copy',
+      async () =>
+        (await editor.call(copyEvent, { ...onEvent(), body: { title: 'Again', startsAt: CLOCK_CHANGE_DAY } }))
+          .id,
+    ],
+    ['a move', async () => (await withMove(CLOCK_CHANGE_DAY)).id],
+  ])('in %s, what opens days earlier keeps its time of day across a clock change', async (_, change) => {
+    await addOffer({ title: 'Early', startsAt: '2027-01-04T09:00:00Z' });
+    await addArticle({ title: 'Early', unlocks: 'time', unlocksAt: '2027-01-04T09:00:00Z' });
+    const query = { eventId: await change(), q: 'Early' };
+    expect((await editor.call(offerRecords.list, { query })).data).toMatchObject([
+      { startsAt: '2027-03-23T09:00:00.000Z', validUntil: '2027-03-28T21:00:00.000Z' },
+    ]);
+    expect((await editor.call(exclusiveRecords.list, { query })).data).toMatchObject([
+      { unlocksAt: '2027-03-23T09:00:00.000Z' },
+    ]);
   });
 
   test('of two editors moving it at once, one is told, and it moves once', async () => {

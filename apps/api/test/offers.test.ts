@@ -10,6 +10,7 @@ import {
   OFFERS_AT_ONCE,
   placeCheckout,
   refundAsEditor,
+  shiftInstant,
 } from '@arena/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { checkBooks } from '../src/services/books/check-books';
@@ -295,8 +296,8 @@ describe('the editor', () => {
     const offer = await add({ startsAt: '2027-01-09T12:00:00Z', totalLimit: 5 });
     await buy(t, fan, night, [night.drink]);
     const next = await anotherEvent();
-    await copyOffers(t.arena, night.event.id, next.id, 7 * DAY_MS);
-    await shiftOffers(t.arena, night.event.id, HOUR_MS);
+    await copyOffers(t.arena, night.event.id, next.id, (at) => shiftInstant(at, 7 * DAY_MS));
+    await shiftOffers(t.arena, night.event.id, (at) => shiftInstant(at, HOUR_MS));
     expect((await editor.call(offerRecords.list, { query: { eventId: next.id } })).data).toMatchObject([
       {
         startsAt: '2027-01-16T12:00:00.000Z',

@@ -1,8 +1,9 @@
 import {
   addQuestions,
   copyQuiz,
-  DAY_MS,
   getDraw,
+  getQuizRepeats,
+  moveEvent,
   previewQuestionImport,
   publishQuiz,
   questionRecords,
@@ -12,9 +13,7 @@ import {
 } from '@arena/shared';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
-import { atomically } from '../src/services/arena';
 import { prizeBanners } from '../src/services/prizes/banners';
-import { shiftQuizzes } from '../src/services/quiz/quiz-keeper';
 import { refusalOf, useArena } from './support/harness';
 import { makeNight } from './support/night';
 import { CLOSES, CREDIT, makeQuiz, SHIRT } from './support/quizzing';
@@ -120,14 +119,64 @@ describe('editing a quiz', () => {
   test('moving an event moves a quiz and its draw, unless someone has played', async () => {
     const [unplayed, played] = [await makeQuiz(t, CREDIT), await makeQuiz(t, CREDIT)];
     await played.play();
-    for (const { eventId } of [unplayed, played])
-      await atomically(t.arena, (tx) => shiftQuizzes(tx, eventId, DAY_MS));
+    for (const { eventId, editor } of [unplayed, played])
+      await editor.call(moveEvent, {
+        params: { id: eventId },
+        body: { startsAt: '2027-01-10T19:30:00Z', version: 1 },
+      });
     expect((await t.guest.call(getDraw, { params: unplayed.params })).drawsAt).toBe(
       '2027-01-10T20:10:00+00:00',
     );
     expect((await t.guest.call(getDraw, { params: played.params })).drawsAt).toBe(
       '2027-01-09T20:10:00+00:00',
     );
+  });
+});
+
+describe('a question that two quizzes share', () => {
+  const NEXT_WEEK = {
+    doorsAt: '2027-01-16T18:30:00Z',
+    startsAt: '2027-01-16T19:30:00Z',
+    endsAt: '2027-01-16T23:00:00Z',
+  };
+
+  /** A published quiz with one question that no other test has, and its copy a week later. */
+  async function quizAndCopy(settings, copyChanges) {
+    const first = await makeQuiz(t, settings, { count: 1 });
+    const { editor } = first;
+    const [question] = await first.questions();
+    const body = { ...question, text: crypto.randomUUID() };
+    await editor.call(questionRecords.update, { params: { id: question.id }, body });
+    const { event } = await makeNight(t, { event: NEXT_WEEK });
+    const copy = await editor.call(copyQuiz, { params: first.params, body: { eventId: event.id } });
+    const params = { id: copy.id };
+    await editor.call(quizRecords.update, { params, body: { ...copy, ...copyChanges } });
+    return {
+      editor,
+      params,
+      repeats: () => editor.call(getQuizRepeats, { params }),
+      publish: (more = {}) => editor.call(publishQuiz, { params, body: { published: true, ...more } }),
+    };
+  }
+
+  test.each([
+    ['the first quiz’s review would give away the copy', CREDIT, {}],
+    ['the copy would show the answers to the first', CREDIT, { prizeKind: 'none', showsAnswers: true }],
+    ['a prize is added to the copy', {}, CREDIT],
+  ])('stops publishing when %s, unless the editor insists', async (_, settings, copyChanges) => {
+    const { editor, params, repeats, publish } = await quizAndCopy(settings, copyChanges);
+    expect(await repeats()).toMatchObject([{ quizTitle: 'Test quiz', eventTitle: 'Test Concert' }]);
+    expect((await refusalOf(publish())).code).toBe('repeated_questions');
+    expect((await editor.call(quizRecords.read, { params })).published).toBe(false);
+    await publish({ allowRepeats: true });
+    expect((await editor.call(quizRecords.read, { params })).published).toBe(true);
+  });
+
+  test('is no matter with no prize, or once the first has closed with nobody playing', async () => {
+    expect(await (await quizAndCopy({}, {})).repeats()).toEqual([]);
+    const { publish } = await quizAndCopy(CREDIT, {});
+    t.clock.set(CLOSES);
+    expect(await publish()).toEqual({ ok: true });
   });
 });
 

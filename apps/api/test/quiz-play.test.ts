@@ -12,8 +12,10 @@ import {
   startQuiz,
   voidQuestion,
 } from '@arena/shared';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
-import { prizeBanners } from '../src/services/prizes/banners';
+import { atomically } from '../src/services/arena';
+import { voidFaultyQuestion } from '../src/services/quiz/oversight';
 import { serverUrl } from './support/databases';
 import { launch, refusalOf, useArena } from './support/harness';
 import { CLOSES, CREDIT, makeQuiz } from './support/quizzing';
@@ -157,7 +159,7 @@ describe('what a player is shown', () => {
       for (const call of [getQuiz, getQuizLeaderboard, getDraw, startQuiz])
         expect((await refusalOf(fan.call(call, { params }))).status).toBe(404);
       expect((await fetch(t.url + quizScreenPath(id))).status).toBe(404);
-      expect(await prizeBanners(t.arena, eventId, t.clock.now())).toEqual([]);
+      expect(await (await fetch(`${t.url}/api/events/${eventId}/home`)).text()).not.toContain(id);
     },
   );
 
@@ -302,5 +304,20 @@ describe('voiding a question', () => {
     expect(attempts).toHaveLength(26);
     for (const { score, choices } of attempts)
       expect(score).toBe(choices.slice(8).filter((choice) => choice === 1).length);
+  });
+
+  test.runIf(serverUrl)('just as a fan starts deals them the new edition', async () => {
+    const quiz = await makeQuiz(t, CREDIT, { count: 3 });
+    await quiz.play();
+    const [faulty] = await quiz.questions();
+    const fan = await t.person();
+    const { starting } = await atomically(t.arena, async (tx) => {
+      await voidFaultyQuestion(tx, quiz.editor.id, faulty.id, 'Faulty');
+      const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+      const starting = fan.call(startQuiz, { params: quiz.params });
+      await expect.poll(async () => (await waiting.execute(t.db)).rows, { timeout: 20_000 }).toHaveLength(1);
+      return { starting };
+    });
+    expect((await starting).outOf).toBe(2);
   });
 });

@@ -7,6 +7,7 @@ import {
   getQuiz,
   getQuizFigures,
   getQuizLeaderboard,
+  getQuizRepeats,
   getQuizReview,
   getQuizStanding,
   hidePlayerName,
@@ -26,11 +27,14 @@ import { quizScreenPage } from '../pages/quiz-screen';
 import { previewQuestions } from '../services/quiz/import/preview';
 import { readLeaderboard } from '../services/quiz/leaderboard';
 import { readQuiz } from '../services/quiz/lobby';
+import { copyQuizTo } from '../services/quiz/move-quizzes';
 import { readFigures, setNameHidden, voidFaultyQuestion } from '../services/quiz/oversight';
-import { startAttempt, takeTurn } from '../services/quiz/play';
+import { takeTurn } from '../services/quiz/play';
 import { appendQuestions, putQuestionsInOrder, questionKeeper } from '../services/quiz/questions';
-import { copyQuizTo, quizKeeper, setPublished } from '../services/quiz/quiz-keeper';
+import { quizKeeper } from '../services/quiz/quiz-keeper';
+import { publishUnlessRepeated, readRepeats } from '../services/quiz/repeats';
 import { readReview, readStanding } from '../services/quiz/results';
+import { startAttempt } from '../services/quiz/start';
 import { publicUrl } from '../settings';
 
 export function quizRoutes({ arena, app, serve, serveShared, serveRecords }: Edge): void {
@@ -55,8 +59,9 @@ export function quizRoutes({ arena, app, serve, serveShared, serveRecords }: Edg
   serveRecords(quizRecords, quizKeeper);
   serveRecords(questionRecords, questionKeeper);
   serve(publishQuiz, ({ actor, params, body }) =>
-    setPublished(arena, actor, params.id, body.published).then(() => DONE),
+    publishUnlessRepeated(arena, actor, params.id, body).then(() => DONE),
   );
+  serve(getQuizRepeats, ({ params }) => readRepeats(arena, params.id));
   serve(copyQuiz, ({ actor, params, body }) => copyQuizTo(arena, actor, params.id, body.eventId));
   serve(reorderQuestions, ({ params, body }) =>
     putQuestionsInOrder(arena, params.id, body.questionIds).then(() => DONE),

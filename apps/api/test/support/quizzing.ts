@@ -53,7 +53,8 @@ export async function makeQuiz(
     explanation: 'Because it is so.',
   }));
   await editor.call(addQuestions, { params, body: { questions: written } });
-  if (published) await editor.call(publishQuiz, { params, body: { published } });
+  // Every quiz made here has the same questions.
+  if (published) await editor.call(publishQuiz, { params, body: { published, allowRepeats: true } });
 
   const answer = (fan: Person, { question }: QuizTurn, option = 'Right') =>
     fan.call(answerQuiz, {

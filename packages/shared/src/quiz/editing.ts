@@ -60,8 +60,24 @@ export const publishQuiz = endpoint({
   method: 'PUT',
   path: '/api/staff/quizzes/:id/published',
   summary: 'Show a quiz to fans, or hide one that nobody has played',
-  body: z.object({ published: z.boolean() }),
+  body: z.object({
+    published: z.boolean(),
+    /** Publishes it even though `getQuizRepeats` lists some of its questions. */
+    allowRepeats: z.boolean().default(false),
+  }),
   response: done,
+});
+
+const repeatSchema = z.object({ questionId: uuid, quizTitle: z.string(), eventTitle: z.string() });
+export type QuizRepeat = z.output<typeof repeatSchema>;
+
+export const getQuizRepeats = endpoint({
+  ...staff,
+  method: 'GET',
+  path: '/api/staff/quizzes/:id/repeats',
+  summary:
+    'List the questions shared with another quiz, whose answers fans could learn while a prize depends on them',
+  response: z.array(repeatSchema),
 });
 
 export const copyQuiz = endpoint({

@@ -1,4 +1,4 @@
-import { shiftInstant } from '@arena/shared';
+import type { Shift } from '@arena/shared';
 import { sql } from 'kysely';
 import type { Arena } from '../arena';
 
@@ -7,7 +7,7 @@ export async function copyContent(
   tx: Arena,
   fromEventId: string,
   toEventId: string,
-  shiftMs: number,
+  shift: Shift,
 ): Promise<void> {
   const originals = await tx.db
     .selectFrom('exclusives')
@@ -19,17 +19,24 @@ export async function copyContent(
   const copies = originals.map((item) => ({
     ...item,
     eventId: toEventId,
-    unlocksAt: item.unlocksAt && shiftInstant(item.unlocksAt, shiftMs),
+    unlocksAt: item.unlocksAt && shift(item.unlocksAt),
   }));
   await tx.db.insertInto('exclusives').values(copies).execute();
 }
 
 /** Moves the set times. The other releases follow the event by themselves. */
-export async function shiftContent(tx: Arena, eventId: string, shiftMs: number): Promise<void> {
-  await tx.db
-    .updateTable('exclusives')
-    .set({ unlocksAt: sql`unlocks_at + make_interval(secs => ${shiftMs / 1000})`, version: sql`version + 1` })
+export async function shiftContent(tx: Arena, eventId: string, shift: Shift): Promise<void> {
+  const timed = await tx.db
+    .selectFrom('exclusives')
+    .select(['id', 'unlocksAt'])
     .where('eventId', '=', eventId)
     .where('unlocks', '=', 'time')
+    .forNoKeyUpdate()
     .execute();
+  for (const { id, unlocksAt } of timed)
+    await tx.db
+      .updateTable('exclusives')
+      .set({ unlocksAt: unlocksAt && shift(unlocksAt), version: sql`version + 1` })
+      .where('id', '=', id)
+      .execute();
 }

@@ -1,11 +1,11 @@
-import { inZone, showDayAndClock, type EventInput } from '@arena/shared';
+import { inZone, shiftBetween, showDayAndClock, type EventInput } from '@arena/shared';
 import { sql } from 'kysely';
 import type { Actor } from '../accounts/sessions';
 import { nowInstant, type Arena } from '../arena';
 import { recordChange } from '../audit/record-change';
 import { shiftContent } from '../content';
 import { shiftOffers } from '../offers';
-import { shiftQuizzes } from '../quiz/quiz-keeper';
+import { shiftQuizzes } from '../quiz/move-quizzes';
 import { badField } from '../refusal';
 import { topics } from '../watching';
 import { findEvent } from './listing';
@@ -31,9 +31,10 @@ export async function carryAlong(
     .set({ startsAt: sql`starts_at + make_interval(secs => ${shiftMs / 1000})`, version: sql`version + 1` })
     .where('eventId', '=', eventId)
     .execute();
-  await shiftOffers(tx, eventId, shiftMs);
-  await shiftQuizzes(tx, eventId, shiftMs);
-  await shiftContent(tx, eventId, shiftMs);
+  const shift = shiftBetween(event, { startsAt: to.startsAt, timeZone: event.timeZone });
+  await shiftOffers(tx, eventId, shift);
+  await shiftQuizzes(tx, eventId, shift);
+  await shiftContent(tx, eventId, shift);
   tx.changes.announce(topics.timetable);
   // No fan has seen a draft's date.
   if (event.status === 'draft') return null;

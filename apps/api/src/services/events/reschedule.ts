@@ -1,4 +1,4 @@
-import { shiftInstant, type EventInput, type EventRecord } from '@arena/shared';
+import { eventRecords, shiftBetween, type EventInput, type EventRecord } from '@arena/shared';
 import { sql } from 'kysely';
 import type { Actor } from '../accounts/sessions';
 import { atomically, nowInstant, type Arena } from '../arena';
@@ -9,30 +9,14 @@ import { eventKeeper } from './event-keeper';
 import { findEvent, type EventRow } from './listing';
 
 /** Doors and the end keep their distance from the start, so they keep their clock times when the start does. */
-function startingAt(event: EventRow, startsAt: string): { input: EventInput; shiftMs: number } {
-  const shiftMs = Date.parse(startsAt) - Date.parse(event.startsAt);
-  const { venueId, title, type, description, ticketUrl, isHomeGame, externalEventId, artworkUrl, accent } =
-    event;
-  const times = {
-    doorsAt: shiftInstant(event.doorsAt, shiftMs),
+function startingAt(event: EventRow, startsAt: string): EventInput {
+  const shift = shiftBetween(event, { ...event, startsAt });
+  return eventRecords.input.parse({
+    ...event,
+    doorsAt: shift(event.doorsAt),
     startsAt,
-    endsAt: shiftInstant(event.endsAt, shiftMs),
-  };
-  return {
-    shiftMs,
-    input: {
-      venueId,
-      title,
-      type,
-      description,
-      ticketUrl,
-      isHomeGame,
-      externalEventId,
-      artworkUrl,
-      accent,
-      ...times,
-    },
-  };
+    endsAt: shift(event.endsAt),
+  });
 }
 
 export async function moveEventTo(
@@ -41,7 +25,7 @@ export async function moveEventTo(
   eventId: string,
   { startsAt, version }: { startsAt: string; version: number },
 ): Promise<EventRecord> {
-  const { input } = startingAt(await findEvent(arena, eventId), startsAt);
+  const input = startingAt(await findEvent(arena, eventId), startsAt);
   return eventKeeper.update(arena, actor, eventId, { ...input, version });
 }
 
@@ -69,7 +53,8 @@ export const copyEventTo = (
   { title, startsAt }: { title: string; startsAt: string },
 ): Promise<EventRecord> =>
   atomically(arena, async (tx) => {
-    const { input, shiftMs } = startingAt(await findEvent(tx, eventId), startsAt);
+    const event = await findEvent(tx, eventId);
+    const input = startingAt(event, startsAt);
     if (input.endsAt <= nowInstant(tx))
       throw badField('startsAt', 'That time has passed. Choose a later one.');
     // These two name one particular night, and would send fans to the wrong one.
@@ -79,8 +64,9 @@ export const copyEventTo = (
       ticketUrl: null,
       externalEventId: null,
     });
-    await copyTrading(tx, eventId, copy.id, shiftMs);
-    await copyOffers(tx, eventId, copy.id, shiftMs);
-    await copyContent(tx, eventId, copy.id, shiftMs);
+    await copyTrading(tx, eventId, copy.id, Date.parse(startsAt) - Date.parse(event.startsAt));
+    const shift = shiftBetween(event, copy);
+    await copyOffers(tx, eventId, copy.id, shift);
+    await copyContent(tx, eventId, copy.id, shift);
     return copy;
   });

@@ -1,6 +1,7 @@
 import { inZone, showPrize, type HomeBanner } from '@arena/shared';
 import type { Arena } from '../arena';
 
+/** Whatever the event's state, so that an editor's preview of a draft has them. */
 export async function quizBanners(arena: Arena, eventId: string): Promise<HomeBanner[]> {
   const rows = await arena.db
     .selectFrom('quizzes as q')
@@ -11,7 +12,6 @@ export async function quizBanners(arena: Arena, eventId: string): Promise<HomeBa
     .select(['d.prizeCreditPence', 'd.prizeDescription'])
     .where('q.eventId', '=', eventId)
     .where('q.published', '=', true)
-    .where('e.status', '=', 'published')
     .orderBy('q.id')
     .execute();
   return rows.map(({ id, title, opensAt, closesAt, timeZone, prizeCreditPence, prizeDescription }) => ({

@@ -1,12 +1,11 @@
-import { questionSchema, quizRecords, shiftInstant, type QuizInput, type QuizRecord } from '@arena/shared';
+import type { QuizInput, QuizRecord } from '@arena/shared';
 import type { Actor } from '../accounts/sessions';
 import { atomically, type Arena } from '../arena';
 import { checkUnchanged, prizeColumns, removeDraw, saveDraw } from '../prizes/save-draw';
 import { recordKeeper } from '../records/record-keeper';
-import { badField, conflict, found } from '../refusal';
+import { badField, conflict } from '../refusal';
 import { topics } from '../watching';
-import { loadPaper } from './paper';
-import { appendQuestions, lockQuiz, questionCount } from './questions';
+import { lockQuiz, questionCount } from './questions';
 
 const FIXED_BY_FIRST_ENTRY = [
   'eventId',
@@ -80,45 +79,3 @@ export const setPublished = (arena: Arena, actor: Actor, id: string, published: 
     await saveQuizDraw(tx, actor, id, quiz, published);
     tx.changes.announce(topics.edited);
   });
-
-const shifted = (quiz: QuizRecord, byMs: number): QuizInput => ({
-  ...quizRecords.input.parse(quiz),
-  opensAt: shiftInstant(quiz.opensAt, byMs),
-  closesAt: shiftInstant(quiz.closesAt, byMs),
-  chosenDrawsAt: quiz.chosenDrawsAt && shiftInstant(quiz.chosenDrawsAt, byMs),
-});
-
-async function eventStartMs(tx: Arena, id: string): Promise<number> {
-  const event = await tx.db.selectFrom('events').select('startsAt').where('id', '=', id).executeTakeFirst();
-  return Date.parse(found(event, 'event').startsAt);
-}
-
-/** The copy is a draft with a seed of its own, and without the void questions. */
-export const copyQuizTo = (arena: Arena, actor: Actor, id: string, eventId: string): Promise<QuizRecord> =>
-  atomically(arena, async (tx) => {
-    const quiz = await quizKeeper.read(tx, id);
-    const byMs = (await eventStartMs(tx, eventId)) - (await eventStartMs(tx, quiz.eventId));
-    const copy = await quizKeeper.create(tx, actor, { ...shifted(quiz, byMs), eventId });
-    const sound = (await loadPaper(tx, id)).questions.filter((question) => question.voidReason === null);
-    await appendQuestions(
-      tx,
-      copy.id,
-      sound.map((question) => questionSchema.parse(question)),
-    );
-    return quizKeeper.read(tx, copy.id);
-  });
-
-/** Moves an event's quizzes and their draws with it. One that somebody has played keeps its announced times. */
-export async function shiftQuizzes(tx: Arena, eventId: string, shiftMs: number): Promise<void> {
-  const movable = await tx.db
-    .selectFrom('quizzes')
-    .select('id')
-    .where('eventId', '=', eventId)
-    .where('frozen', '=', false)
-    .forNoKeyUpdate()
-    .execute();
-  for (const { id } of movable) {
-    const quiz = await quizKeeper.read(tx, id);
-    await quizKeeper.update(tx, null, id, { ...shifted(quiz, shiftMs), version: quiz.version });
-  }
-}
