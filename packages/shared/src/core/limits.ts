@@ -6,6 +6,8 @@ export const LIMITS = {
   proseLength: 20_000,
   urlLength: 2000,
   pageSize: 500,
+  /** Counting stops here, so that a list stays quick however long it is. */
+  listLength: 10_000,
   pricePence: 100_000,
   holdMs: 25_000,
   basketLines: 20,

@@ -1,6 +1,6 @@
 import type { AuditEntry } from '@arena/shared';
 import { sql } from 'kysely';
-import { recordKeeper } from '../records/record-keeper';
+import { containing, recordKeeper } from '../records/record-keeper';
 
 export const { list: auditLog } = recordKeeper<'auditEntries', object, AuditEntry & { seq: number }>({
   table: 'auditEntries',
@@ -10,10 +10,14 @@ export const { list: auditLog } = recordKeeper<'auditEntries', object, AuditEntr
       .selectFrom('auditEntries as a')
       .leftJoin('users as actor', 'actor.id', 'a.actorId')
       .leftJoin('users as person', 'person.id', 'a.subjectId')
+      .leftJoin('orders as o', 'o.id', 'a.subjectId')
       .selectAll('a')
       .select(['actor.displayName as actorName', 'person.displayName as personName'])
-      .select(sql<boolean>`exists (select from orders where id = a.subject_id)`.as('isOrder'))
+      .select(sql<boolean>`o.id is not null`.as('isOrder'))
       .$narrowType<Pick<AuditEntry, 'action'>>(),
-  search: ['summary', 'actorName', 'personName'],
+  search(words) {
+    const named = sql`any(array(select id from users where display_name ilike ${containing(words)}))`;
+    return sql`(summary ilike ${containing(words)} or actor_id = ${named} or subject_id = ${named})`;
+  },
   sort: ['seq'],
 });

@@ -1,5 +1,5 @@
-import type { ListQuery } from '@arena/shared';
-import { sql, type Kysely, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { LIMITS, type ListQuery } from '@arena/shared';
+import { sql, type Expression, type Kysely, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { brokenConstraint, isMissingReference } from '../../data/errors';
 import type { Tables } from '../../data/tables';
 import type { Actor } from '../accounts/sessions';
@@ -30,7 +30,8 @@ export interface RecordRules<Table extends keyof Tables, Input, Shown> {
   noun: string;
   /** Every column that the console sees. The list filters, searches and sorts by these names. */
   select(arena: Arena): SelectQueryBuilder<any, any, Shown>; // eslint-disable-line @typescript-eslint/no-explicit-any
-  search: (keyof Shown & string)[];
+  /** The columns to look in for typed words, or a condition of its own for a list that is too long to read through. */
+  search: (keyof Shown & string)[] | ((words: string) => Expression<boolean>);
   /** The columns that may be sorted by. The first is the default. */
   sort: [keyof Shown & string, ...(keyof Shown & string)[]];
   /** Hide the row when something refers to it, in place of refusing to delete it. `select` must include `retired`. */
@@ -48,6 +49,14 @@ type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
 /** A LIKE pattern for text that contains `words`, taken literally. */
 export const containing = (words: string): string => `%${words.replace(/[\\%_]/g, '\\$&')}%`;
 
+export async function countListed(arena: Arena, rows: Expression<unknown>): Promise<number> {
+  const counted = await sql<{ total: number }>`
+    select count(*) as total from (select from ${rows} as listed limit ${LIMITS.listLength}) as counted`.execute(
+    arena.db,
+  );
+  return counted.rows[0]!.total;
+}
+
 export function recordKeeper<Table extends keyof Tables, Input extends object, Shown>(
   rules: RecordRules<Table, Input, Shown>,
 ): RecordKeeper<Input, Shown> {
@@ -55,6 +64,14 @@ export function recordKeeper<Table extends keyof Tables, Input extends object, S
   const anyTables = (arena: Arena): AnyTables => arena.db as unknown as AnyTables;
   const records = (arena: Arena) =>
     anyTables(arena).selectFrom(rules.select(arena).as('record') as unknown as string);
+
+  const matches = (words: string): Expression<boolean> =>
+    Array.isArray(rules.search)
+      ? sql`(${sql.join(
+          rules.search.map((column) => sql`${sql.ref(column)} ilike ${containing(words)}`),
+          sql` or `,
+        )})`
+      : rules.search(words);
 
   const read = async (arena: Arena, id: string): Promise<Shown> =>
     found(await records(arena).selectAll().where('id', '=', id).executeTakeFirst(), rules.noun) as Shown;
@@ -102,18 +119,13 @@ export function recordKeeper<Table extends keyof Tables, Input extends object, S
       for (const [column, value] of Object.entries(filters)) {
         if (value !== undefined) matching = matching.where(column, '=', value);
       }
-      if (q)
-        matching = matching.where((eb) =>
-          eb.or(rules.search.map((column) => eb(column as string, 'ilike', containing(q)))),
-        );
-      const { total } = await matching.select(sql<number>`count(*)`.as('total')).executeTakeFirstOrThrow();
+      if (q) matching = matching.where(matches(q));
+      const total = await countListed(arena, matching.select('id'));
+      const direction = order === 'ASC' ? 'asc' : 'desc';
       const data = await matching
         .selectAll()
-        .orderBy(
-          (rules.sort.find((column) => column === sort) ?? rules.sort[0]) as string,
-          order === 'ASC' ? 'asc' : 'desc',
-        )
-        .orderBy('id')
+        .orderBy((rules.sort.find((column) => column === sort) ?? rules.sort[0]) as string, direction)
+        .orderBy('id', direction)
         .limit(perPage)
         .offset((page - 1) * perPage)
         .execute();

@@ -1,21 +1,15 @@
-import {
-  inZone,
-  MOST_ORDERS_LISTED,
-  tidyCode,
-  type findOrders,
-  type ParsedInput,
-  type Reply,
-} from '@arena/shared';
+import { inZone, LIMITS, tidyCode, type findOrders, type ParsedInput, type Reply } from '@arena/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Arena } from '../arena';
-import { containing } from '../records/record-keeper';
+import { containing, countListed } from '../records/record-keeper';
 import { awaitsDecision } from './uncollected';
 
 type Search = ParsedInput<typeof findOrders>['query'];
 
 const MOST_BUYERS_MATCHED = 200;
 
-function matchesWords(words: string): RawBuilder<boolean> {
+/** True of an order `o` with that code, or whose buyer's email address starts that way. */
+export function matchesWords(words: string): RawBuilder<boolean> {
   const code = tidyCode(words);
   const emailStart = containing(words.toLowerCase()).slice(1);
   return sql<boolean>`(o.order_code = ${code} or o.collection_code = ${code}
@@ -31,15 +25,12 @@ export async function searchOrders(arena: Arena, search: Search): Promise<Reply<
   if (state) matching = matching.where('o.state', '=', state);
   if (uncollected) matching = matching.where(awaitsDecision(arena));
 
-  const { total } = await arena.db
-    .selectFrom(matching.limit(MOST_ORDERS_LISTED).as('counted'))
-    .select(sql<number>`count(*)`.as('total'))
-    .executeTakeFirstOrThrow();
+  const total = await countListed(arena, matching);
   const skipped = (page - 1) * perPage;
   if (skipped >= total) return { data: [], total };
 
   // Sorting by an expression stops the planner walking back through every newer order to reach a few old ones.
-  const isNarrow = Boolean(eventId) || total < MOST_ORDERS_LISTED;
+  const isNarrow = Boolean(eventId) || total < LIMITS.listLength;
   const onPage = matching
     .orderBy(isNarrow ? sql`o.seq + 0` : 'o.seq', 'desc')
     .limit(perPage)

@@ -1,6 +1,7 @@
 import type { RefundRow } from '@arena/shared';
 import { sql } from 'kysely';
 import { recordKeeper } from '../records/record-keeper';
+import { matchesWords } from './order-search';
 
 export const { list: refundList } = recordKeeper<'refunds', object, RefundRow>({
   table: 'refunds',
@@ -27,6 +28,7 @@ export const { list: refundList } = recordKeeper<'refunds', object, RefundRow>({
         sql<boolean>`r.order_id is null`.as('withoutOrder'),
       ])
       .$narrowType<Pick<RefundRow, 'eventTitle' | 'timeZone'>>(),
-  search: ['orderCode', 'buyerEmail', 'paymentRef'],
+  search: (words) =>
+    sql`checkout_id = any(array(select o.checkout_id from orders o where ${matchesWords(words)}))`,
   sort: ['createdAt'],
 });
