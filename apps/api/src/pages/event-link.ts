@@ -22,28 +22,55 @@ function artwork({ artworkUrl }: ArenaEvent, width: number): Html | null {
   return html`<img src="${artworkUrl.startsWith('/') ? `${artworkUrl}?w=${width}` : artworkUrl}" alt="" />`;
 }
 
+interface Landing {
+  /** Lends its artwork and accent. */
+  event: ArenaEvent;
+  link: string;
+  /** The screen that it leads to, such as `/competitions/<id>`. */
+  appPath: string;
+  eyebrow: string;
+  title: string;
+  /** The line under the title in a social network's preview. */
+  summary: string;
+  details: Html;
+}
+
 /** Where a poster's code or a shared link lands. A browser cannot tell whether the app is installed, so it offers both. */
-export function eventLinkPage(event: ArenaEvent, link: string): Page {
-  const path = eventLinkPath(event.id);
+export function landingPage({ event, link, appPath, eyebrow, title, summary, details }: Landing): Page {
   const accent = readableAccent(event.accent);
+  const picture = event.artworkUrl && new URL(event.artworkUrl, link).href;
   return {
-    title: event.title,
+    title,
     allow: PICTURES_ELSEWHERE,
-    head: html`<meta property="og:title" content="${event.title}" />
-      <meta property="og:description" content="${event.venueName} · ${showWhen(event)}" />
+    head: html`<meta property="og:type" content="website" />
+      <meta property="og:title" content="${title}" />
+      <meta property="og:description" content="${summary}" />
       <meta property="og:url" content="${link}" />
-      ${event.artworkUrl && html`<meta property="og:image" content="${new URL(event.artworkUrl, link).href}" />`}`,
+      <meta name="twitter:card" content="${picture ? 'summary_large_image' : 'summary'}" />
+      ${picture && html`<meta property="og:image" content="${picture}" />`}`,
     style: `img { width: 100%; aspect-ratio: 3 / 2; object-fit: cover; border-radius: ${corner.card}px; }
-      .eyebrow { color: ${accent}; } .button:not(.quiet) { background: ${accent}; }`,
+      .eyebrow { color: ${accent}; } .button:not(.quiet) { background: ${accent}; }
+      summary { padding: 11px 0; cursor: pointer; }`,
     body: html`${artwork(event, 800)}
-      <p class="eyebrow">${showEventKind(event)} · ${event.venueName}</p>
-      <h1>${event.title}</h1>
-      <p>${showWhen(event)}</p>
+      <p class="eyebrow">${eyebrow}</p>
+      <h1>${title}</h1>
+      ${details}
       ${event.status === 'cancelled' && html`<p class="notice bad">This event has been cancelled.</p>`}
-      <a class="button" href="arena:/${path}">Open in the app</a>
-      <a class="button quiet" href="/app${path}">Continue in the browser</a>`,
+      <a class="button" href="arena:/${appPath}">Open in the app</a>
+      <a class="button quiet" href="/app${appPath}">Continue in the browser</a>`,
   };
 }
+
+export const eventLinkPage = (event: ArenaEvent, link: string): Page =>
+  landingPage({
+    event,
+    link,
+    appPath: eventLinkPath(event.id),
+    eyebrow: `${showEventKind(event)} · ${event.venueName}`,
+    title: event.title,
+    summary: `${event.venueName} · ${showWhen(event)}`,
+    details: html`<p>${showWhen(event)}</p>`,
+  });
 
 const POSTER_STYLE = `
 @page { size: A4; margin: 0; }

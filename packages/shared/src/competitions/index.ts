@@ -1,1 +1,3 @@
-export {};
+export * from './editing';
+export * from './entering';
+export * from './options';

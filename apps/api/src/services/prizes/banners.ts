@@ -1,8 +1,9 @@
 import { entryWindow, type EntryWindow, type HomeBanner } from '@arena/shared';
 import type { Arena } from '../arena';
+import { competitionBanners } from '../competitions';
 import { quizBanners } from '../quiz/quiz-banners';
 
-const SOURCES = [quizBanners];
+const SOURCES = [quizBanners, competitionBanners];
 const PROMINENCE: EntryWindow[] = ['open', 'upcoming', 'closed'];
 
 /** What can be entered at an event, open ones first. A closed one stays, as the way to its results. */

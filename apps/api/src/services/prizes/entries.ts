@@ -19,12 +19,16 @@ export async function enterDraw(tx: Arena, drawId: string, userId: string): Prom
   if ((await insertEntry(tx.db, drawId, userId, nowInstant(tx))).length === 0) throw entriesClosed();
 }
 
-/** `qualifies` is the contest's own verdict, such as a score at the pass mark. */
+/**
+ * `qualifies` is the contest's own verdict, such as a score at the pass mark.
+ * One that would give an answer away is `sealed`, and makes no difference until the draw has run.
+ */
 export async function entryStanding(
   arena: Arena,
   drawId: string,
   actor: Actor,
   qualifies: boolean,
+  { sealed = false } = {},
 ): Promise<EntryStanding | null> {
   const entry = await arena.db
     .selectFrom('drawEntries as n')
@@ -44,7 +48,7 @@ export async function entryStanding(
     const win = await selectWins(arena).where('w.entryId', '=', entry.id).executeTakeFirst();
     return win ? { ...standing('won'), win: toWin(win) } : standing('not_drawn');
   }
-  if (!qualifies) return standing('not_qualified');
+  if (!qualifies && (entry.drawnAt || !sealed)) return standing('not_qualified');
   if (actor.role !== 'visitor') return standing('staff');
   // Left out of a draw that has run: the address was not confirmed in time.
   if (entry.drawnAt) return standing(isMailSetUp(arena) ? 'unconfirmed' : 'staff');

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { DRAW_LIMITS, MINUTE_MS, prizeFields, shiftInstant, showPrize, type PrizeInput } from '@arena/shared';
 import { sql, type Selectable } from 'kysely';
 import { z } from 'zod';
@@ -31,19 +32,34 @@ export const prizeColumns = [
   sql<string | null>`d.drawn_at`.as('drawnAt'),
 ] as const;
 
+const FIXED_BY_ENTRY = {
+  message: 'Someone has entered, so the times, rules and prize can no longer change.',
+  besideField: 'This was fixed by the first entry.',
+};
+
 /** Refuses a save that changes any of `fields`, which the first entry froze. */
-export function checkUnchanged<T extends object>(before: T, after: T, fields: (keyof T & string)[]): void {
-  const changed = fields.filter((field) => before[field] !== after[field]);
+export function checkUnchanged<T extends object>(
+  before: NoInfer<T>,
+  after: T,
+  fields: (keyof T & string)[],
+  { message, besideField } = FIXED_BY_ENTRY,
+): void {
+  const changed = fields.filter((field) => !isDeepStrictEqual(before[field], after[field]));
   if (changed.length === 0) return;
-  throw new Refusal(
-    409,
-    'frozen',
-    'Someone has entered, so the times, rules and prize can no longer change.',
-    {
-      fields: Object.fromEntries(changed.map((field) => [field, 'This was fixed by the first entry.'])),
-    },
-  );
+  throw new Refusal(409, 'frozen', message, {
+    fields: Object.fromEntries(changed.map((field) => [field, besideField])),
+  });
 }
+
+type Timed = Pick<DrawRow, 'opensAt' | 'closesAt' | 'chosenDrawsAt'>;
+
+/** A contest's form, with its window and its draw moved. */
+export const shiftTimes = <Input extends Timed>(input: Input, byMs: number): Input => ({
+  ...input,
+  opensAt: shiftInstant(input.opensAt, byMs),
+  closesAt: shiftInstant(input.closesAt, byMs),
+  chosenDrawsAt: input.chosenDrawsAt && shiftInstant(input.chosenDrawsAt, byMs),
+});
 
 /** Checks the prize, and drops whatever its kind does not use. */
 function checkedPrize(input: PrizeInput, closesAt: string): PrizeInput {

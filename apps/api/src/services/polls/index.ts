@@ -1,0 +1,3 @@
+export { pollKeeper, shiftPolls } from './poll-keeper';
+export { hasPoll, readPolls } from './results';
+export { ownVotes, vote } from './votes';
