@@ -14,7 +14,7 @@ export function ConfirmToWin(): ReactNode {
     <Card stripe="waiting">
       <AppText variant="heading">Confirm your email to win</AppText>
       <AppText>
-        You can play now, but only a confirmed address can be drawn. Open the link that we send to{' '}
+        You can enter now, but only a confirmed address can be drawn. Open the link that we send to{' '}
         {profile.email} before the draw.
       </AppText>
       <FailureNotice failure={send.failure} />

@@ -22,13 +22,27 @@ export const Fixed = ({ when, children }: { when: boolean; children: ReactNode }
   </Box>
 );
 
-/** The inputs for `prizeFields`. Its children are the contest's own rule for qualifying. */
-export function PrizeInputs({ frozen, children }: { frozen: boolean; children?: ReactNode }): ReactElement {
+interface Props {
+  frozen: boolean;
+  /** The kinds of prize on offer, when that is not all of them. */
+  kinds?: PrizeInput['prizeKind'][];
+  /** The contest's own rule for qualifying. */
+  children?: ReactNode;
+}
+
+/** The inputs for `prizeFields`. */
+export function PrizeInputs({ frozen, kinds, children }: Props): ReactElement {
+  const choices = KINDS.filter(({ id }) => kinds?.some((kind) => kind === id) ?? true);
   const kind = useWatch<PrizeInput, 'prizeKind'>({ name: 'prizeKind' });
   return (
     <Panel title="Prize" hint="The first entry fixes the prize, the terms and the times.">
       <Fixed when={frozen}>
-        <RadioButtonGroupInput source="prizeKind" label="Kind of prize" choices={KINDS} helperText={false} />
+        <RadioButtonGroupInput
+          source="prizeKind"
+          label="Kind of prize"
+          choices={choices}
+          helperText={false}
+        />
         {kind !== 'none' && (
           <FieldRow>
             {kind === 'credit' ? (
