@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 export async function freePort() {
   const probe = createServer();
@@ -24,19 +25,28 @@ export async function startScratchPostgres(binDir, { durable = false } = {}) {
   const dir = mkdtempSync(path.join(tmpdir(), 'arena-postgres-'));
   const owner = unprivileged();
   if (owner.uid) chownSync(dir, owner.uid, owner.gid);
-  const call = (program, ...args) =>
-    execFileSync(path.join(binDir, program), ['-D', 'data', ...args], { ...owner, cwd: dir, stdio: 'pipe' });
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
-  const control = (...args) => call('pg_ctl', '-w', '-l', 'log', '-o', options, ...args);
-  call('initdb', '--auth=trust', '--username=arena', '--encoding=UTF8', '--locale=C', '--no-sync');
-  control('start');
+  const command = (program, ...args) => [
+    path.join(binDir, program),
+    ['-D', 'data', ...args],
+    { ...owner, cwd: dir },
+  ];
+  const control = (...args) => command('pg_ctl', '-w', '-l', 'log', '-o', options, ...args);
+  const execute = async (what) => void (await promisify(execFile)(...what));
+  const start = () => execute(control('start'));
+  await execute(
+    command('initdb', '--auth=trust', '--username=arena', '--encoding=UTF8', '--locale=C', '--no-sync'),
+  );
+  await start();
   return {
     url: `postgres://arena@127.0.0.1:${port}/postgres`,
-    /** As after a crash: connections are cut, and the server recovers from its log. */
-    restart: () => void control('-m', 'immediate', 'restart'),
+    /** Connections are cut, and `start` recovers from the log. */
+    crash: () => execute(control('-m', 'immediate', 'stop')),
+    start,
+    /** Synchronous, so that it can run as a process exits. It does not mind a server that is down. */
     stop() {
-      control('-m', 'immediate', 'stop');
+      spawnSync(...control('-m', 'immediate', 'stop'));
       rmSync(dir, { recursive: true, force: true });
     },
   };

@@ -42,6 +42,7 @@ const suites = [
     () => run('vitest run', { env: { TEST_DATABASE_URL: '' } }),
   ],
   ['the API on a PostgreSQL server', testOnServer, needsPostgres],
+  ['a small sold-out night', () => run('tsx bench/night/night.ts --small'), needsPostgres],
   ['screens on iOS and Android presets', () => run('jest', { cwd: 'apps/mobile' })],
   ['iOS and Android bundles', exportForPhones],
   ['browser tests', () => run('playwright test -c e2e'), needsChromium],
