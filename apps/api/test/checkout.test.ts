@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   abandonCheckout,
   getCheckout,
+  getCheckoutByKey,
   getOrder,
   listCreditHistory,
   listPastOrders,
@@ -133,6 +134,28 @@ describe('retries', () => {
     expect(await t.arena.processor.statement(checkouts.map((row) => row.paymentRef))).toMatchObject([
       { capturedPence: 1000 },
     ]);
+  });
+
+  test('a checkout is found by its key, by its owner alone', async () => {
+    const [night, fan, other] = [await makeNight(t), await t.person(), await t.person()];
+    const body = await requestFor(t, fan, night, [night.drink]);
+    const find = (person) => person.call(getCheckoutByKey, { params: { key: body.idempotencyKey } });
+    expect(await outcomes([find(fan)])).toEqual(['not_found']);
+    const placed = await fan.call(placeCheckout, { body });
+    expect(await find(fan)).toEqual(placed);
+    expect(await outcomes([find(other)])).toEqual(['not_found']);
+  });
+
+  test('a card sent with the wrong secret neither pays nor holds up one sent at the same moment', async () => {
+    const [night, fan] = [await makeNight(t), await t.person()];
+    const checkout = await checkOut(t, fan, night, [night.drink]);
+    const guessed = { ...checkout, paymentPath: '/guess' };
+    expect(await outcomes([pay(t, guessed, 'decline'), pay(t, checkout), pay(t, guessed)])).toEqual([
+      'not_found',
+      'not_found',
+      'ok',
+    ]);
+    expect(await reread(fan, checkout)).toMatchObject({ state: 'paid' });
   });
 
   test('the same key with another basket is refused', async () => {

@@ -100,6 +100,18 @@ test('repeats and rivals at the same moment refund once', async () => {
   expect(await effects()).toEqual({ card: 1600, credit: 500, stockTaken: 0, placesTaken: 0 });
 });
 
+test('part refunds at the same moment all count, and the last ends the order', async () => {
+  for (let round = 0; round < 3; round++) {
+    const { order, refund, effects } = await paidOrder();
+    const lines = [{ orderLineId: order.lines[0].id, qty: 1 }];
+    const replies = await Promise.all([1, 2, 3].map(() => refund({ lines })));
+    expect(replies).toContainEqual(
+      expect.objectContaining({ state: 'refunded', refundedCardPence: 1600, refundedCreditPence: 500 }),
+    );
+    expect(await effects()).toMatchObject({ card: 1600, credit: 500 });
+  }
+});
+
 test('an unpaid order cannot be refunded', async () => {
   const { night, fan, editor } = await paidOrder();
   const [{ id }] = (await checkOut(t, fan, night, [night.shirt])).orders;
