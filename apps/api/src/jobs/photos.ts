@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@arena/shared';
+import { sweepPhotos } from '../services/photos';
 import type { Sweep } from './sweep';
 
-export const photosSweeps: Sweep[] = [];
+export const photosSweeps: Sweep[] = [{ name: 'deleted photos', everyMs: 10 * MINUTE_MS, run: sweepPhotos }];

@@ -2,6 +2,7 @@ import { allowMediaPreviews, byId, DONE, storedMediaSchema, UPLOAD_PATH } from '
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Edge } from '../http/edge';
+import { readUpload, withUploads } from '../http/uploads';
 import { findMedia, storeMedia } from '../services/media';
 import { publicUrl } from '../settings';
 
@@ -10,7 +11,7 @@ const PREVIEW_COOKIE = 'arena_preview';
 const PREVIEW_SECONDS = 30 * 24 * 60 * 60;
 const IN_COOKIE = new RegExp(`(?:^|; )${PREVIEW_COOKIE}=([\\w-]{1,200})`);
 
-const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
+export const tokenOf = ({ headers }: FastifyRequest): string | undefined =>
   (/^Bearer (\S{1,200})$/.exec(headers.authorization ?? '') ?? IN_COOKIE.exec(headers.cookie ?? ''))?.[1];
 
 const widthQuery = z.object({ w: z.coerce.number().positive().max(100_000).optional() });
@@ -42,20 +43,14 @@ export async function mediaRoutes({ app, arena }: Edge): Promise<void> {
     return reply.header('set-cookie', cookie).send(DONE);
   });
 
-  await app.register(async (uploads) => {
-    uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', (_request, _body, next) => next(null));
+  await withUploads(app, (uploads) =>
     uploads.post(
       UPLOAD_PATH,
       {
         config: { access: 'editor' },
         schema: { summary: 'Upload a picture or a video as the body', response: { 200: storedMediaSchema } },
       },
-      ({ raw, headers }) =>
-        // What is left of a refused file is discarded, since a browser reads no answer until it has sent it all.
-        storeMedia(arena, raw, { declaredBytes: Number(headers['content-length'] ?? 0) }).finally(() =>
-          raw.resume(),
-        ),
-    );
-  });
+      (request) => readUpload(request, (body, declaredBytes) => storeMedia(arena, body, { declaredBytes })),
+    ),
+  );
 }

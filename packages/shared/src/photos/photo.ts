@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instant, uuid, venueTime } from '../core/fields';
+import type { EventType } from '../events/listing';
 
 export const PHOTO_LIMITS = {
   bytes: 10 * 1024 * 1024,
@@ -19,6 +20,11 @@ export type PhotoState = z.output<typeof photoStateSchema>;
 /** The app draws the frame over the picture, so the file is the same whichever is chosen. */
 export const frameIdSchema = z.enum(['spotlight', 'ticket', 'confetti', 'rink']);
 export type FrameId = z.output<typeof frameIdSchema>;
+
+export const FRAMES_FOR: Record<EventType, [FrameId, ...FrameId[]]> = {
+  concert: ['spotlight', 'ticket', 'confetti'],
+  hockey: ['rink', 'ticket', 'confetti'],
+};
 
 export const photoSchema = z.object({
   id: uuid,

@@ -21,8 +21,11 @@ export async function withScratchFile<T>(arena: Arena, work: (file: string) => P
   }
 }
 
-export const keepFile = (arena: Arena, scratchFile: string, name: string): Promise<void> =>
-  rename(scratchFile, path.join(mediaFolder(arena), name));
+export async function keepFile(arena: Arena, scratchFile: string, name: string): Promise<void> {
+  const file = path.join(mediaFolder(arena), name);
+  await mkdir(path.dirname(file), { recursive: true });
+  await rename(scratchFile, file);
+}
 
 export async function removeFiles(arena: Arena, id: string, kind: MediaKind): Promise<void> {
   for (const width of [...PICTURE_WIDTHS, undefined])

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MEDIA_LIMITS, snapWidth } from '@arena/shared';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { oncePerArena, type Arena } from '../arena';
 import { Refusal } from '../refusal';
 import { fileNameOf, keepFile, mediaFolder, withScratchFile } from './files';
@@ -10,31 +10,33 @@ import { fileNameOf, keepFile, mediaFolder, withScratchFile } from './files';
 // Each result is kept on disk, so libvips' own cache would only hold memory and open files.
 sharp.cache(false);
 
-const ENCODING = { quality: 80, effort: 2 };
+export const ENCODING = { quality: 80, effort: 2 };
 
-const unreadable = (): never => {
+export const unreadable = (): never => {
   throw new Refusal(400, 'damaged', 'That picture could not be read. Save it again and retry.');
 };
 
-const writeWhole = (arena: Arena, name: string, bytes: Buffer): Promise<void> =>
+/** The file appears only once all of it is on the disk. */
+export const writeWhole = (arena: Arena, name: string, bytes: Buffer): Promise<void> =>
   withScratchFile(arena, async (file) => {
     await writeFile(file, bytes, { flush: true });
     await keepFile(arena, file, name);
   });
 
-/** Draws the picture afresh: upright, no larger than needed, and with no metadata. Returns its width. */
-export async function keepPicture(arena: Arena, upload: string, id: string): Promise<number> {
+/** The picture, to be drawn afresh: upright, no longer than `side`, and with no metadata. */
+export async function redrawn(upload: string, side: number): Promise<Sharp> {
   const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable);
   if (width * height > MEDIA_LIMITS.pixels) {
     const limit = `${MEDIA_LIMITS.pixels / 1e6} megapixels`;
     throw new Refusal(413, 'too_large', `That picture is ${width} by ${height}. The limit is ${limit}.`);
   }
-  const { data, info } = await sharp(upload)
-    .autoOrient()
-    .resize(MEDIA_LIMITS.sidePixels, MEDIA_LIMITS.sidePixels, { fit: 'inside', withoutEnlargement: true })
-    .webp(ENCODING)
-    .toBuffer({ resolveWithObject: true })
-    .catch(unreadable);
+  return sharp(upload).autoOrient().resize(side, side, { fit: 'inside', withoutEnlargement: true });
+}
+
+/** Returns the stored picture's width. */
+export async function keepPicture(arena: Arena, upload: string, id: string): Promise<number> {
+  const picture = await redrawn(upload, MEDIA_LIMITS.sidePixels);
+  const { data, info } = await picture.webp(ENCODING).toBuffer({ resolveWithObject: true }).catch(unreadable);
   await writeWhole(arena, fileNameOf(id, 'image'), data);
   return info.width;
 }
