@@ -20,12 +20,15 @@ function offsetMinutes(ms: number, zone: string): number {
   return offset;
 }
 
+const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
+
 /** For the server and the console. A phone's time zone data is not reliable, so it is sent the result. */
 export function inZone(instant: string, zone: string): VenueTime {
   const ms = Date.parse(instant);
   const offset = offsetMinutes(ms, zone);
   const wall = toInstant(ms + offset * MINUTE_MS).slice(0, 19);
-  return `${wall}${offset < 0 ? '-' : '+'}${toInstant(Math.abs(offset) * MINUTE_MS).slice(11, 16)}` as VenueTime;
+  const minutes = Math.abs(offset);
+  return `${wall}${offset < 0 ? '-' : '+'}${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}` as VenueTime;
 }
 
 /** The instant at which a zone's clocks read `wall` (2027-03-28T16:00): none if they skip it, the first if they repeat it. */
