@@ -44,7 +44,11 @@ const parts = {
     }),
   app: () =>
     whenStale('dist/app', [...COMMON, 'apps/mobile'], () => {
-      run('expo export --platform web --output-dir ../../dist/app', { cwd: 'apps/mobile' });
+      // The web build calls the server that serves it, whatever address is set for a phone build.
+      run('expo export --platform web --output-dir ../../dist/app', {
+        cwd: 'apps/mobile',
+        env: { EXPO_PUBLIC_SERVER_URL: '' },
+      });
       precompress('dist/app');
     }),
 };

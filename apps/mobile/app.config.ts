@@ -2,7 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const GROUND = '#0D1117';
 const appId = process.env.ARENA_APP_ID ?? 'com.example.arena';
-const cameraPermission = 'Arena uses the camera for Photo Wall selfies and to scan collection codes.';
+const buildNumber = process.env.ARENA_BUILD_NUMBER ?? '1';
+const cameraPermission =
+  'Arena uses the camera for Photo Wall selfies and to scan collection codes, and its torch in the lightshow.';
+const calendarPermission = 'Arena adds the events that you choose to your calendar.';
 
 const config: ExpoConfig = {
   name: 'Arena',
@@ -12,13 +15,31 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
-  ios: { bundleIdentifier: appId, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'en-GB',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GROUND },
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: GROUND,
+    },
     permissions: ['android.permission.POST_NOTIFICATIONS'],
+    // Libraries ask for these, for abilities that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'android.permission.FOREGROUND_SERVICE',
       'android.permission.RECORD_AUDIO',
       'android.permission.WRITE_SETTINGS',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -50,7 +71,8 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         writeOnlyAccess: true,
-        writeOnlyCalendarPermission: 'Arena adds the events that you choose to your calendar.',
+        calendarPermission,
+        writeOnlyCalendarPermission: calendarPermission,
         remindersPermission: false,
       },
     ],

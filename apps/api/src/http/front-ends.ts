@@ -18,17 +18,14 @@ const POLICY = [
   "frame-ancestors 'self'",
 ].join('; ');
 
-/** The package's dist folder, whether this runs from its bundle or from source. */
-function findDist(): string {
-  let dir = path.dirname(fileURLToPath(import.meta.url));
-  while (!existsSync(path.join(dir, 'dist')) && dir !== path.dirname(dir)) dir = path.dirname(dir);
-  return path.join(dir, 'dist');
-}
+/** From this file in a checkout, or from the bundle in dist/server. */
+const DIST = fileURLToPath(
+  new URL(import.meta.url.endsWith('.ts') ? '../../../../dist' : '..', import.meta.url),
+);
 
 /** Serves the phone app's web build at /app and the console at /staff. Any other address below them is a screen. */
 export async function serveFrontEnds(app: FastifyInstance): Promise<void> {
-  const dist = findDist();
-  await app.register(fastifyStatic, { root: dist, serve: false, preCompressed: true, suppressWarning: true });
+  await app.register(fastifyStatic, { root: DIST, serve: false, preCompressed: true, suppressWarning: true });
   const options = { config: { access: 'public', compress: false }, schema: { hide: true } } as const;
   app.get('/', options, (_request, reply) => reply.redirect('/app/'));
   for (const [prefix, folder] of [
@@ -37,7 +34,7 @@ export async function serveFrontEnds(app: FastifyInstance): Promise<void> {
   ] as const) {
     app.get(prefix, options, (_request, reply) => reply.redirect(`${prefix}/`));
     app.get<{ Params: { '*': string } }>(`${prefix}/*`, options, (request, reply) => {
-      const root = path.join(dist, folder);
+      const root = path.join(DIST, folder);
       if (!existsSync(root)) throw notFound('page (run "npm run build")');
       const wanted = request.params['*'];
       const isScreen = !path.extname(wanted);
