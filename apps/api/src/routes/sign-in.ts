@@ -6,11 +6,12 @@ import {
   SIGN_IN,
   signInForm,
 } from '@arena/shared';
-import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
-import { z } from 'zod';
+import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { z } from 'zod';
 import type { Edge } from '../http/edge';
 import { sendErrorPage, sendPage, type Page } from '../pages/layout';
 import * as pages from '../pages/sign-in';
+import { isExpiredLink, PAGE, PUBLIC, submit } from '../pages/sign-in/submit';
 import { confirmEmail } from '../services/accounts/confirmation';
 import { signIn, type Proven } from '../services/accounts/credentials';
 import { linkOwner } from '../services/accounts/mail-links';
@@ -18,49 +19,14 @@ import { exchangeCode, grantCode, readAuthorization, type Authorization } from '
 import { askForReset, resetPassword } from '../services/accounts/recovery';
 import { signUp } from '../services/accounts/registration';
 import { canSendMail } from '../services/mail';
-import { Refusal } from '../services/refusal';
-
-const PUBLIC = { config: { access: 'public' }, schema: { hide: true }, bodyLimit: 8192 } as const;
-const PAGE: RouteShorthandOptions = { ...PUBLIC, errorHandler: sendErrorPage };
 
 type ByLink = { Params: { secret: string } };
-
-const isExpiredLink = (error: unknown): boolean => error instanceof Refusal && error.code === 'link_expired';
 
 const linkPage = (expired: () => Page): RouteShorthandOptions => ({
   ...PUBLIC,
   errorHandler: (error, request, reply) =>
     isExpiredLink(error) ? sendPage(reply.code(410), expired()) : sendErrorPage(error, request, reply),
 });
-
-const typedValues = z.record(z.string(), z.string()).catch({});
-
-/** Runs `act` on a valid form. Otherwise shows the form again, with what was typed and what is wrong. */
-async function submit<Form extends z.ZodType>(
-  { body }: FastifyRequest,
-  reply: FastifyReply,
-  schema: Form,
-  show: (state: pages.FormState) => Page,
-  act: (form: z.output<Form>) => Promise<FastifyReply>,
-): Promise<FastifyReply> {
-  const values = typedValues.parse(body);
-  const parsed = schema.safeParse(values);
-  if (!parsed.success) {
-    const fields = Object.fromEntries(parsed.error.issues.map(({ path, message }) => [path.join(), message]));
-    return sendPage(reply.code(400), show({ values, fields }));
-  }
-  try {
-    return await act(parsed.data);
-  } catch (error) {
-    if (!(error instanceof Refusal) || isExpiredLink(error)) throw error;
-    const { fields, details } = error.extra;
-    if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-    return sendPage(
-      reply.code(error.status),
-      show(fields ? { values, fields } : { values, problem: error.message }),
-    );
-  }
-}
 
 function oauthRoutes({ app, arena }: Edge): void {
   function proveBy<Form extends z.ZodType>(

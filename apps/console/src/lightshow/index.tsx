@@ -11,5 +11,5 @@ const LightshowPage = (): ReactElement => (
 export const lightshowArea: ConsoleArea = {
   resources: [],
   pages: [{ path: '/lightshow', page: LightshowPage }],
-  menu: [{ group: 'Tonight', label: 'Lightshow', to: '/lightshow', icon: LightshowIcon }],
+  menu: [{ group: 'Fans', label: 'Lightshow', to: '/lightshow', icon: LightshowIcon }],
 };

@@ -59,7 +59,7 @@ function BetweenShows({ show }: { show: Lightshow }): ReactNode {
   const offline = useIsOffline();
   const phase = phaseOfShow(show, nowMs);
   const advice = {
-    upcoming: 'Hold your phone up, with its screen facing out.',
+    upcoming: 'Hold your phone up when it starts.',
     stopped: offline ? `${OFFLINE_TEXT}. It needs signal to start.` : 'Keep this open. It starts by itself.',
     finished: 'Thank you for lighting up the arena.',
   };

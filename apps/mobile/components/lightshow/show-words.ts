@@ -4,7 +4,8 @@ function showWait(waitMs: number): string {
   if (waitMs <= MINUTE_MS) return `${Math.ceil(waitMs / 1000)} s`;
   return countdownParts(waitMs)
     .slice(0, 2)
-    .map(({ value, unit }) => `${value} ${unit}`)
+    .filter(({ value }) => value > 0)
+    .map(({ value, unit }) => `${value}\u00a0${unit}`)
     .join(' ');
 }
 

@@ -1,25 +1,26 @@
 import type { Profile } from '@arena/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ListRow, Loaded, Notice, Screen, Section, SignInPrompt } from '../../components';
+import { Button, Column, ListRow, Loaded, Screen, Section, SignInPrompt } from '../../components';
 import { ConfirmEmailNotice } from '../../components/account/ConfirmEmailNotice';
 import { CreditBalance } from '../../components/account/CreditBalance';
+import { SignedOutNotice } from '../../components/account/SignedOutNotice';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { OrderRow } from '../../components/orders/OrderRow';
 import { useServerNow } from '../../hooks/useServerNow';
 import { isToCollect } from '../../rules/orders';
-import { useToken } from '../../stores/frame/token';
 import { refreshLatestOrders, useLatestOrders } from '../../stores/orders';
-import { useProfileCopy } from '../../stores/session';
+import { useIsSignedIn, useProfileCopy } from '../../stores/session';
 
 export function AccountScreen(): ReactNode {
-  const { token, refused } = useToken();
+  const { navigate } = useNavigation();
+  const signedIn = useIsSignedIn();
   const copy = useProfileCopy();
 
-  if (!token)
+  if (!signedIn)
     return (
       <Screen title="Account">
-        {refused && <Notice tone="waiting" text="You have been signed out. Sign in again to carry on." />}
+        <SignedOutNotice />
         <SignInPrompt
           title="Sign in or create an account"
           message="Order ahead, play for prizes and keep your credit. You can look around without one."
@@ -33,7 +34,15 @@ export function AccountScreen(): ReactNode {
       onRefresh={() => Promise.all([copy.refresh(), refreshLatestOrders()])}
     >
       <Loaded copy={copy}>{(profile) => <AccountSections profile={profile} />}</Loaded>
-      <SignOutButton />
+      <Column>
+        <SignOutButton />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label="Delete account"
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </Column>
     </Screen>
   );
 }

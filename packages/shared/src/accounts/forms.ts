@@ -14,9 +14,18 @@ export const ACCOUNT_PAGES = {
   forgot: '/account/forgot-password',
   reset: '/account/reset-password',
   confirm: '/account/confirm-email',
+  deletion: '/account/delete',
 } as const;
 
 export const signInForm = z.object({ email: emailAddress, password: typedPassword });
 export const newAccountForm = z.object({ displayName, email: emailAddress, password: newPassword });
+/** Without `shownLossPence` it only asks for the warning. */
+export const deletionForm = signInForm.extend({
+  shownLossPence: z
+    .string()
+    .regex(/^\d{1,9}$/)
+    .transform(Number)
+    .optional(),
+});
 export const forgotPasswordForm = z.object({ email: emailAddress });
 export const resetPasswordForm = z.object({ password: newPassword });

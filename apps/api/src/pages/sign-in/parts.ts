@@ -19,6 +19,7 @@ header .eyebrow { color: ${palette.accent}; }
 .entry:has(button) input { padding-right: 72px; }
 input[aria-invalid="true"] { border-color: ${palette.bad}; }
 .link { display: grid; place-items: center; min-height: ${TOUCH_TARGET}px; font-weight: 600; text-decoration: none; }
+.final [type=submit] { background: ${palette.bad}; }
 .aside { display: grid; gap: ${gap.tight}px; padding-top: ${gap.section}px; border-top: 1px solid ${palette.outline}; text-align: center; }
 `;
 
@@ -103,8 +104,8 @@ export const emailField = (state: FormState): Html =>
 
 const PASSWORD = { name: 'password', type: 'password', maxLength: PASSWORD_LENGTH.max } as const;
 
-export const passwordField = (state: FormState): Html =>
-  field({ ...PASSWORD, label: 'Password', autocomplete: 'current-password' }, state);
+export const passwordField = (state: FormState, hint?: string): Html =>
+  field({ ...PASSWORD, label: 'Password', autocomplete: 'current-password', hint }, state);
 
 export const newPasswordField = (state: FormState, label: string): Html =>
   field(

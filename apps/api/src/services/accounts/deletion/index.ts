@@ -1,0 +1,2 @@
+export { eraseAccount, eraseOwnAccount } from './delete-account';
+export { readDeletionOutlook } from './outlook';
