@@ -68,7 +68,7 @@ function StockRow({ eventId, item }: { eventId: string; item: EventItem }): Reac
 
 const StockTable = ({ eventId, items }: { eventId: string; items: EventItem[] }): ReactElement => (
   <Card sx={{ overflowX: 'auto' }}>
-    <Table size="small">
+    <Table sx={{ minWidth: 760 }}>
       <TableHead>
         <TableRow>
           <TableCell width={96}>On sale</TableCell>

@@ -4,8 +4,7 @@ import { Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { CheckboxGroupInput, NumberInput, TextInput } from 'react-admin';
 import { ConfirmButton, FieldRow, FormDialog, useAction, VenueTimeInput } from '../frame';
-
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from '../manager/parts';
 
 interface AddSlotProps {
   eventId: string;

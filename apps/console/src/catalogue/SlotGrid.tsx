@@ -74,7 +74,7 @@ export function SlotGrid({ slots, outlets, chosenIds, onChoose }: SlotGridProps)
         <TableBody>
           {rows.map((row) => (
             <TableRow key={rowKey(row[0]!)}>
-              <TableCell component="th" scope="row">
+              <TableCell component="th" scope="row" sx={{ whiteSpace: 'nowrap' }}>
                 {tick(
                   row,
                   <span>

@@ -56,7 +56,7 @@ export default function MenuImport(): ReactElement {
     >
       <Stepper
         activeStep={stage.step === 'Done' ? STEPS.length : STEPS.indexOf(stage.step)}
-        sx={{ maxWidth: 640, ml: -1 }}
+        sx={{ maxWidth: 640, ml: -1, flexWrap: 'wrap', rowGap: 1 }}
       >
         {STEPS.map((step) => (
           <Step key={step}>

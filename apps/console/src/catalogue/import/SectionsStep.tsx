@@ -77,7 +77,7 @@ export function SectionsStep({ wizard, plan }: { wizard: Wizard; plan: ImportPla
         title="Confirm each section"
         hint="Credit pays for food and drink only. An item that the file marks as alcohol is always 18 and over."
       >
-        <Table size="small">
+        <Table sx={{ minWidth: 760 }}>
           <TableHead>
             <TableRow>
               <TableCell>Section</TableCell>

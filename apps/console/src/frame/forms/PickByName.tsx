@@ -7,6 +7,7 @@ import {
   type AutocompleteInputProps,
   type SortPayload,
 } from 'react-admin';
+import { SERVER_ORDER } from '../server/data-provider';
 
 interface PickProps extends Pick<
   AutocompleteInputProps,
@@ -23,9 +24,6 @@ interface PickProps extends Pick<
   /** Read by a list, when this is one of its filters. */
   alwaysOn?: boolean;
 }
-
-// A field that the server cannot sort by gives its own default order.
-const SERVER_ORDER: SortPayload = { field: 'id', order: 'ASC' };
 
 export function PickByName(props: PickProps): ReactElement {
   const { source, reference, filter, sort = SERVER_ORDER, multiple, alwaysOn, ...input } = props;

@@ -2,9 +2,11 @@ import { palette, typeScale, type Tone } from '@arena/shared';
 import { Box, Card, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 
+const columnsOf = (least: number): string => `repeat(auto-fit, minmax(${least}px, 1fr))`;
+
 export function Figures({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Box sx={{ display: 'grid', gap: 1, gridTemplateColumns: 'repeat(auto-fit, minmax(180px, 1fr))' }}>
+    <Box sx={{ display: 'grid', gap: 1, gridTemplateColumns: { xs: columnsOf(130), sm: columnsOf(180) } }}>
       {children}
     </Box>
   );

@@ -18,7 +18,7 @@ export function Section({ title, hint, actions, children }: SectionProps): React
             {title && <Typography variant="h2">{title}</Typography>}
             {hint && <Typography color="textSecondary">{hint}</Typography>}
           </div>
-          <Stack direction="row" gap={1}>
+          <Stack direction="row" flexWrap="wrap" gap={1}>
             {actions}
           </Stack>
         </Stack>

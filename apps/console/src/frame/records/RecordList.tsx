@@ -18,6 +18,7 @@ import { Loaded } from '../parts/Loaded';
 import { NothingHere } from '../parts/NothingHere';
 import { Page } from '../parts/Page';
 import { Section } from '../parts/Panel';
+import { SERVER_ORDER } from '../server/data-provider';
 import { AddButton, useReturnHere } from './links';
 import { capitalised, useConsoleResource } from './use-resource';
 
@@ -53,7 +54,6 @@ interface ListProps extends RowsProps {
   prefill?: object | false;
 }
 
-const SERVER_ORDER: SortPayload = { field: 'id', order: 'ASC' };
 const MAGNIFIER = (
   <InputAdornment position="start">
     <SearchIcon fontSize="small" />
@@ -114,7 +114,7 @@ function Rows({ children, search, filters = [], empty, emptyTitle, rowLink }: Ro
           rows.length === 0 ? (
             nothing
           ) : (
-            <Card sx={{ overflowX: 'auto' }}>
+            <Card tabIndex={0} sx={{ overflowX: 'auto', '& table': { minWidth: { xs: 760, md: 0 } } }}>
               <DataTable
                 bulkActionButtons={false}
                 hover={Boolean(linkOf)}
@@ -164,15 +164,17 @@ const listSettings = ({
   sort,
   perPage,
   debounce: 250,
+  // A search in the address would leave fans' emails in the history, and a late one would undo opening a row.
+  disableSyncWithLocation: true,
   // `Loaded` shows the failure in place.
   queryOptions: { onError: () => undefined, refetchInterval: everyMs },
 });
 
 /** A resource's list page. */
 export function RecordList(props: ListProps): ReactElement {
-  const { plural } = useConsoleResource();
+  const { name, plural } = useConsoleResource();
   return (
-    <ListBase storeKey={props.storeKey} {...listSettings(props)}>
+    <ListBase storeKey={props.storeKey ?? `${name}.list`} {...listSettings(props)}>
       <Page
         title={props.title ?? capitalised(plural)}
         subtitle={props.hint}
@@ -188,7 +190,7 @@ export function RecordList(props: ListProps): ReactElement {
 export function RecordTable({ resource, ...props }: ListProps & { resource: string }): ReactElement {
   const { plural } = useConsoleResource(resource);
   return (
-    <ListBase resource={resource} disableSyncWithLocation storeKey={false} {...listSettings(props)}>
+    <ListBase resource={resource} storeKey={false} {...listSettings(props)}>
       <Section
         title={props.title ?? capitalised(plural)}
         hint={props.hint}

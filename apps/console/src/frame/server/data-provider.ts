@@ -1,6 +1,9 @@
 import { LIMITS } from '@arena/shared';
-import type { DataProvider, GetListParams, Identifier } from 'react-admin';
+import type { DataProvider, GetListParams, Identifier, SortPayload } from 'react-admin';
 import { client } from './client';
+
+/** A field that the server cannot sort by gives its own default order. */
+export const SERVER_ORDER: SortPayload = { field: 'id', order: 'ASC' };
 
 const address = (resource: string, id?: Identifier): string =>
   `/api/staff/${resource}${id === undefined ? '' : `/${encodeURIComponent(id)}`}`;

@@ -1,4 +1,4 @@
-import { endSession, getProfile, SIGN_IN, type Profile } from '@arena/shared';
+import { allowMediaPreviews, endSession, getProfile, SIGN_IN, type Profile } from '@arena/shared';
 import { client, forgetSession, tokenStore } from './client';
 
 const ATTEMPT_KEY = 'arena.console.sign-in';
@@ -61,7 +61,10 @@ async function finishSignIn(returned: URLSearchParams): Promise<void> {
 export async function findSignedIn(): Promise<Profile | null> {
   const returned = new URLSearchParams(location.search);
   if (returned.has('state')) await finishSignIn(returned);
-  return tokenStore.read() ? client.call(getProfile) : null;
+  if (!tokenStore.read()) return null;
+  const profile = await client.call(getProfile);
+  if (profile.role === 'editor') await client.call(allowMediaPreviews);
+  return profile;
 }
 
 /** A shared desk is signed out even when the server cannot be told. */

@@ -15,7 +15,7 @@ export function OrderLines({ order }: { order: Order }): ReactElement {
   const grossPence = sumOf(lines, (line) => line.qty * line.unitPricePence);
   return (
     <Panel title="Items" flush>
-      <Table>
+      <Table sx={{ minWidth: 540 }}>
         <TableHead>
           <TableRow>
             <TableCell>Item</TableCell>
