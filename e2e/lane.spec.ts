@@ -38,6 +38,22 @@ async function search(page: Page, order: Order) {
   return card(page, order);
 }
 
+/** Gives the browser a camera, and a decoder that finds this code in it. */
+async function holdUpCode(page: Page, code: string) {
+  await page.context().grantPermissions(['camera']);
+  await page.addInitScript((rawValue) => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 9, 9), 100);
+      return canvas.captureStream();
+    };
+    window.BarcodeDetector = class {
+      detect = async () => [{ format: 'qr_code', rawValue, boundingBox: new DOMRect() }];
+    };
+  }, code);
+  await page.reload();
+}
+
 test('a lane makes an order, shows it on the board, refuses its alcohol and hands over the rest once', async ({
   demo,
   openApp,
@@ -57,7 +73,10 @@ test('a lane makes an order, shows it on the board, refuses its alcohol and hand
   expect(await board.content()).not.toContain(order.collectionCode);
   await expectAccessible(board);
 
-  await tap(await search(page, order), 'Mark collected');
+  await holdUpCode(page, order.collectionCode);
+  await tap(page, 'Scan');
+  await expect(page.getByLabel('Search by code')).toHaveValue(order.collectionCode);
+  await tap(card(page, order), 'Mark collected');
   await tap(page, 'Failed ID check');
   await tap(page, 'Refund these items');
   await expect(card(page, order).getByText('Refunded')).toBeVisible();

@@ -3,8 +3,6 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export const CAN_SCAN: boolean = true;
-
 export interface ScannerProps {
   /** Called for as long as a code is in view. */
   onCode: (text: string) => void;

@@ -1,8 +1,9 @@
 import { COLLECTION_CODE_LENGTH, tidyCode } from '@arena/shared';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { CAN_SCAN } from '../../device/can-scan';
 import { feel } from '../../device/haptics';
-import { CAN_SCAN, Scanner } from '../../device/scanner';
+import { Scanner } from '../../device/scanner';
 import { searchFor, useCounter } from '../../stores/lane/work';
 import { corner } from '../../theme';
 import { Button, Column, Field, IconButton, NothingHere, Notice, Row, Sheet } from '..';

@@ -17,8 +17,20 @@ function OptionsSheet({ station, onClose }: { station: Station; onClose: () => v
     onClose();
     then();
   };
+  const footer = (
+    <>
+      <FailureNotice failure={pause.failure} />
+      <Button
+        kind={paused ? 'primary' : 'secondary'}
+        icon={paused ? 'play' : 'pause'}
+        label={paused ? 'Resume new orders' : 'Pause new orders'}
+        busy={pause.busy}
+        onPress={pause.run}
+      />
+    </>
+  );
   return (
-    <Sheet title={`Lane ${station.laneCode}: ${station.outletName}`} onClose={onClose}>
+    <Sheet title={`Lane ${station.laneCode}: ${station.outletName}`} onClose={onClose} footer={footer}>
       <Column>
         <ListRow
           icon="remove-circle-outline"
@@ -39,14 +51,6 @@ function OptionsSheet({ station, onClose }: { station: Station; onClose: () => v
           onPress={closing(leaveLane)}
         />
       </Column>
-      <FailureNotice failure={pause.failure} />
-      <Button
-        kind={paused ? 'primary' : 'secondary'}
-        icon={paused ? 'play' : 'pause'}
-        label={paused ? 'Resume new orders' : 'Pause new orders'}
-        busy={pause.busy}
-        onPress={pause.run}
-      />
     </Sheet>
   );
 }

@@ -10,11 +10,12 @@ const TOTALS_AT_FIRST = 5;
 function Totals({ orders }: { orders: readonly LaneOrder[] }): ReactNode {
   const [all, setAll] = useState(false);
   const totals = totalsToMake(orders);
-  const hidden = totals.length - TOTALS_AT_FIRST;
+  // "1 more" would take as much room as the one that it hides.
+  const hidden = totals.length > TOTALS_AT_FIRST + 1 ? totals.length - TOTALS_AT_FIRST : 0;
   if (totals.length === 0 || orders.length === 1) return null;
   const chips = (
     <Row wrap space="hair" role="group" aria-label="Totals to make">
-      {totals.slice(0, all ? undefined : TOTALS_AT_FIRST).map(({ name, qty }) => (
+      {totals.slice(0, all ? undefined : totals.length - hidden).map(({ name, qty }) => (
         <View key={name} style={styles.total}>
           <AppText>
             <AppText variant="heading">{qty}</AppText> {name}

@@ -19,10 +19,7 @@ export function StaffOnly({ children }: { children: ReactNode }): ReactNode {
           )}
         </Loaded>
       ) : (
-        <SignInPrompt
-          title="Sign in to work a lane"
-          message="Use the account that your manager gave a lane to."
-        />
+        <SignInPrompt title="Sign in to work a lane" message="Use your staff account." />
       )}
     </Screen>
   );

@@ -12,7 +12,7 @@ export function LaneScreen({ navigation }: ScreenProps<'Lane'>): ReactNode {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerTitle: station ? () => <LaneTitle station={station} /> : 'Choose your lane',
+      headerTitle: station ? () => <LaneTitle station={station} /> : 'Lanes',
       headerRight: () => station && <LaneOptions station={station} />,
     });
   }, [navigation, station]);
