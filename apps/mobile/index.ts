@@ -1,3 +1,4 @@
+import './config/no-eval';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { App } from './App';

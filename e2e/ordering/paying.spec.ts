@@ -193,6 +193,11 @@ test('Same again takes three taps from Home to the payment page, and an order ca
   await page.goto(`/app/orders/${order.id}`);
   const [receipt] = await Promise.all([page.waitForEvent('popup'), button(page, 'Receipt').click()]);
   await expect(receipt.getByText(order.orderCode).first()).toBeVisible();
+  await page.bringToFront();
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Share receipt').click();
+  await expect(shownText(page, /link has been copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(receipt.url());
   await button(page, 'Cancel order').click();
   await button(page, 'Cancel and refund').click();
   await expectState(page, 'Refunded');

@@ -1,6 +1,7 @@
-import { getMenu, getProfile } from '@arena/shared';
+import { CallFailure } from '@arena/api-client';
+import { DONE, endSession, getMenu, getProfile } from '@arena/shared';
 import Bugsnag from '@bugsnag/expo';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { client } from '../config/client';
 import { noteCrashContext, startCrashReports } from '../device/crash-reports';
@@ -10,8 +11,12 @@ import { answer, enterOnce, StandInRefusal } from '../stand-in/answer';
 import { fixedId } from '../stand-in/fixtures';
 import { MENU } from '../stand-in/menu';
 import { noteRoundTrip, serverNow } from '../stores/frame/clock';
+import { pauseAfter } from '../stores/frame/failure';
+import { startHeldPoll } from '../stores/frame/held-poll';
+import { useNetwork } from '../stores/frame/network';
+import { readRetiredTokens } from '../stores/frame/token';
 import { menus } from '../stores/menu';
-import { profiles, refreshProfile } from '../stores/session';
+import { profiles, refreshProfile, signOut } from '../stores/session';
 import { noSignal, openApp } from './support/open-app';
 
 const input = { params: { eventId: fixedId(900) } };
@@ -33,6 +38,39 @@ test('being offline keeps the session, and a 401 returns to sign-in with nothing
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeTruthy();
   expect(await readToken()).toBeNull();
   expect(profiles.read({})).toBeUndefined();
+});
+
+test('signing out with no signal revokes the token once there is some', async () => {
+  await openApp('account');
+  overrideAnswers(noSignal(endSession));
+  await act(async () => useNetwork.setState({ connected: false }));
+  await act(signOut);
+  expect(await readToken()).toBeNull();
+  expect(await readRetiredTokens()).toHaveLength(1);
+
+  const revoke = jest.fn(() => DONE);
+  overrideAnswers(answer(endSession, revoke));
+  await act(async () => useNetwork.setState({ connected: true }));
+  await waitFor(async () => expect(await readRetiredTokens()).toEqual([]));
+  expect(revoke).toHaveBeenCalledTimes(1);
+});
+
+test('polls and screens stay away for as long as a crowded server asks', async () => {
+  const crowded = new CallFailure('server', { code: 'busy', message: 'Very busy.' }, 503, 30_000);
+  expect(pauseAfter(crowded, 4000)).toBe(30_000);
+
+  jest.useFakeTimers();
+  const ask = jest.fn().mockRejectedValue(crowded);
+  const poll = startHeldPoll({ ask, onReply: () => {} });
+  try {
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(ask).toHaveBeenCalledTimes(1);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(ask).toHaveBeenCalledTimes(2);
+  } finally {
+    poll.stop();
+    jest.useRealTimers();
+  }
 });
 
 test('a slow reply does not replace a later one', async () => {

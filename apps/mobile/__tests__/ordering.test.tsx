@@ -1,10 +1,12 @@
-import { getMenu, placeCheckout } from '@arena/shared';
+import { getMenu, placeCheckout, showClock, watchOrders } from '@arena/shared';
 import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { Platform } from 'react-native';
 import { openTab } from '../navigation/actions';
+import { roundsOf, showLines } from '../rules/orders';
+import { stockShelves } from '../rules/shelves';
 import { overrideAnswers } from '../stand-in';
 import { answer, StandInRefusal } from '../stand-in/answer';
 import { editOrder, payAtOnce } from '../stand-in/answers/ordering';
@@ -101,6 +103,63 @@ test('the key is on the disk before Pay is sent, and a retry sends the same one'
   await see('K7MX4A');
   expect(keys[0].saved).toContain(keys[0].key);
   expect(keys[1].key).toBe(keys[0].key);
+});
+
+test('an order whose reply was lost is found by its key, even once the basket has changed', async () => {
+  const sent = jest.fn(({ body }) => (payAtOnce(body), noSignal(placeCheckout).reply()));
+  overrideAnswers(answer(placeCheckout, sent), noSignal(watchOrders));
+  await openBasketWithDrink();
+  await press('Pay £2.00');
+  await see(/cannot charge you twice/);
+  await press('One more Berry Cooler');
+  await press(/^Pay £/);
+  await see('K7MX4A');
+  expect(sent).toHaveBeenCalledTimes(1);
+});
+
+test('a slot that fills is swapped for the next, and the fan is told before anything is charged', async () => {
+  const [{ id: outletId, slots }] = MENU.outlets;
+  const sent = jest.fn(({ body }) => {
+    if (body.slotIds[0] === slots[2].id) return payAtOnce(body);
+    const details = { outletId, nextSlotId: slots[2].id };
+    throw new StandInRefusal(409, { code: 'slot_full', message: 'That time is full.', details });
+  });
+  overrideAnswers(answer(placeCheckout, sent));
+  await openBasketWithDrink();
+  await press('Pay £2.00');
+  await see(`That time is full. Your time at lane A is now ${showClock(slots[2].startsAt)}.`);
+  expect(sent).toHaveBeenCalledTimes(1);
+  await press('Pay £2.00');
+  await see('K7MX4A');
+});
+
+test('an open basket hears that its lane has paused, and that it has resumed', async () => {
+  await openBasketWithDrink();
+  let paused = true;
+  overrideAnswers(
+    answer(getMenu, () => ({ ...MENU, outlets: MENU.outlets.map((outlet) => ({ ...outlet, paused })) })),
+  );
+  await see(/Riverside Bar has paused orders/);
+  expect(screen.getByRole('button', { name: 'Pay £2.00' })).toBeDisabled();
+  paused = false;
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Pay £2.00' })).toBeEnabled(), SLOW);
+});
+
+test('a search puts items with that name before those that only mention it', () => {
+  const items = MENU.items.map((item) => ({ ...item, description: 'Good with a lager' }));
+  const [first] = stockShelves({ ...MENU, items }, { search: 'lager', diets: [], avoid: [] });
+  expect(first.products.map(({ sizes }) => sizes[0].name)).toEqual(['Lager', 'Berry Cooler']);
+});
+
+test('Same again takes a payment’s food and drink from every lane, less what was refunded', () => {
+  const line = (name, category, qty, refundedQty = 0) => ({ name, option: '', category, qty, refundedQty });
+  const order = (checkoutId, laneCode, state, ...lines) => ({ checkoutId, laneCode, state, lines });
+  const rounds = roundsOf([
+    order('declined', 'A', 'cancelled', line('Cola', 'drink', 1)),
+    order('paid', 'B', 'paid', line('Chips', 'food', 1), line('Scarf', 'merch', 1)),
+    order('paid', 'A', 'collected', line('Lager', 'drink', 3, 1), line('Wine', 'drink', 1, 1)),
+  ]);
+  expect(rounds.map(showLines)).toEqual(['2 × Lager, Chips']);
 });
 
 test('a payment that is already under way is offered to resume', async () => {

@@ -1,6 +1,4 @@
-const KEY = 'arena.token';
+export const readToken = async (key = 'arena.token'): Promise<string | null> => localStorage.getItem(key);
 
-export const readToken = async (): Promise<string | null> => localStorage.getItem(KEY);
-
-export const writeToken = async (token: string | null): Promise<void> =>
-  token ? localStorage.setItem(KEY, token) : localStorage.removeItem(KEY);
+export const writeToken = async (token: string | null, key = 'arena.token'): Promise<void> =>
+  token ? localStorage.setItem(key, token) : localStorage.removeItem(key);

@@ -1,4 +1,4 @@
-import { showPounds } from '@arena/shared';
+import { showClock, showPounds } from '@arena/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { feel } from '../device/haptics';
@@ -22,17 +22,24 @@ export interface CheckoutControls {
   failure: Failure | undefined;
 }
 
-function explain(failure: Failure, shownPence: number): Failure {
+function explain(failure: Failure, { menu, quote }: ShopFloor): Failure {
   if (isOutcomeUnknown(failure))
     return refusal(
       'no_answer',
       `${failure.kind === 'offline' ? OFFLINE_TEXT : 'The arena did not answer'}. Your basket is safe, and trying again cannot charge you twice.`,
     );
-  if (failure.code !== 'total_changed' || failure.details.toPayPence === shownPence) return failure;
-  const now = showPounds(Number(failure.details.toPayPence));
+  const { outletId, nextSlotId, toPayPence } = failure.details;
+  const outlet = menu.outlets.find(({ id }) => id === outletId);
+  const next = outlet?.slots.find(({ id }) => id === nextSlotId);
+  if (outlet && next)
+    return refusal(
+      failure.code,
+      `${failure.message} Your time at lane ${outlet.laneCode} is now ${showClock(next.startsAt)}.`,
+    );
+  if (failure.code !== 'total_changed' || toPayPence === quote.toPayPence) return failure;
   return refusal(
     failure.code,
-    `The total has changed from ${showPounds(shownPence)} to ${now}. Nothing was charged.`,
+    `The total has changed from ${showPounds(quote.toPayPence)} to ${showPounds(Number(toPayPence))}. Nothing was charged.`,
   );
 }
 
@@ -44,6 +51,7 @@ export function useCheckout(floor: ShopFloor): CheckoutControls {
   const pickups = planPickups(menu, quote, basket.slotIds, nowMs);
   const asksAge = quote.lines.some(({ item }) => item.ageRestricted);
   const unconfirmed = asksAge && !basket.ageConfirmed;
+  const obstacle = checkoutObstacle(menu, quote, pickups);
 
   async function recoverFrom(failure: Failure): Promise<void> {
     const { outletId, nextSlotId } = failure.details;
@@ -52,7 +60,7 @@ export function useCheckout(floor: ShopFloor): CheckoutControls {
     if (failure.kind === 'refused') await catchUp(floor);
   }
 
-  const { run, busy, failure } = useAction(async () => {
+  const { run, busy, failure, clearFailure } = useAction(async () => {
     setPressed(true);
     if (unconfirmed) return feel('warning');
     if (offline) throw refusal('offline', `${OFFLINE_TEXT}. Your basket is saved for when you have signal.`);
@@ -60,16 +68,19 @@ export function useCheckout(floor: ShopFloor): CheckoutControls {
     const checkout = await startPayment(draftCheckout(menu.eventId, quote, pickups, asksAge)).catch(
       async (error) => {
         await recoverFrom(asFailure(error));
-        throw explain(asFailure(error), quote.toPayPence);
+        throw explain(asFailure(error), floor);
       },
     );
     navigation.navigate('CheckoutOutcome', { checkoutId: checkout.id });
     if (checkout.paymentPath) await openPaymentPage(checkout.paymentPath);
   });
 
+  // The obstacle says it better, and the refusal must not outlast it.
+  if (obstacle && failure) clearFailure();
+
   return {
     pickups,
-    obstacle: checkoutObstacle(menu, quote, pickups),
+    obstacle,
     asksAge,
     ageMissing: pressed && unconfirmed,
     pay: run,

@@ -4,7 +4,6 @@ import {
   type CheckoutRequest,
   type Menu,
   type MenuOutlet,
-  type Order,
   type PricedLine,
   type Quote,
   type Slot,
@@ -82,21 +81,4 @@ export function quoteChanges(before: Quote, after: Quote): string[] {
     ...after.savings.filter(missingFrom(before)).map(({ title }) => `“${title}” now applies.`),
     ...(before.creditUsedPence === after.creditUsedPence ? [] : [credit]),
   ];
-}
-
-/** Whether these orders hold a checkout, other than those known before, with exactly the draft's lines. */
-export function looksPlaced(draft: CheckoutDraft, orders: Order[], knownCheckoutIds: string[]): boolean {
-  const fingerprint = (lines: CheckoutDraft['lines']): string =>
-    lines
-      .map(({ menuItemId, qty }) => `${menuItemId} ${qty}`)
-      .sort()
-      .join();
-  const fresh = orders.filter(
-    (order) => order.eventId === draft.eventId && !knownCheckoutIds.includes(order.checkoutId),
-  );
-  return fresh.some(
-    ({ checkoutId }) =>
-      fingerprint(fresh.flatMap((order) => (order.checkoutId === checkoutId ? order.lines : []))) ===
-      fingerprint(draft.lines),
-  );
 }

@@ -23,14 +23,22 @@ export const wasPaid = (order: Order): boolean =>
 
 export const refundedPence = (order: Order): number => order.refundedCardPence + order.refundedCreditPence;
 
-export const needsId = (order: Order): boolean =>
-  order.lines.some((line) => line.ageRestricted && line.refundedQty < line.qty);
-
-export const canCancel = (order: Order, nowMs: number): boolean =>
-  order.cancellableUntil !== null && nowMs < Date.parse(order.cancellableUntil);
+export const needsId = (order: Order): boolean => linesKept(order).some((line) => line.ageRestricted);
 
 export const inLaneOrder = (orders: readonly Order[]): Order[] =>
   [...orders].sort((a, b) => a.laneCode.localeCompare(b.laneCode));
+
+/** What was not refunded, in the quantities that are left. */
+export const linesKept = (order: Order): OrderLine[] =>
+  order.lines.map((line) => ({ ...line, qty: line.qty - line.refundedQty })).filter(({ qty }) => qty > 0);
+
+/** The food and drink of each payment, from every lane. Nobody wants the same shirt again. */
+export const roundsOf = (orders: readonly Order[]): OrderLine[][] =>
+  [...new Set(orders.filter(wasPaid).map(({ checkoutId }) => checkoutId))].map((id) =>
+    inLaneOrder(orders.filter(({ checkoutId }) => checkoutId === id))
+      .flatMap(linesKept)
+      .filter(({ category }) => category !== 'merch'),
+  );
 
 /** "2 × Cola (Large), Chips" */
 export const showLines = (lines: readonly OrderLine[]): string =>

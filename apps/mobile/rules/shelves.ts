@@ -48,16 +48,28 @@ const suits = ({ diets }: MenuItem, diet: Diet): boolean =>
 const isFreeOf = ({ allergens }: MenuItem, allergen: Allergen): boolean =>
   allergens !== null && !allergens.includes(allergen);
 
-export function passes(item: MenuItem, { search, diets, avoid, deal }: ShopFilter): boolean {
-  const words = plain(`${item.name} ${item.option} ${item.section} ${item.description}`);
-  return (
-    plain(search)
-      .split(/\s+/)
-      .every((word) => words.includes(word)) &&
-    diets.every((diet) => suits(item, diet)) &&
-    avoid.every((allergen) => isFreeOf(item, allergen)) &&
-    (!deal || dealsFor(item, [deal]).length > 0)
-  );
+const holdsWords = (text: string, search: string): boolean =>
+  plain(search)
+    .split(/\s+/)
+    .every((word) => plain(text).includes(word));
+
+const passes = (item: MenuItem, { search, diets, avoid, deal }: ShopFilter): boolean =>
+  holdsWords(`${item.name} ${item.option} ${item.section} ${item.description}`, search) &&
+  diets.every((diet) => suits(item, diet)) &&
+  avoid.every((allergen) => isFreeOf(item, allergen)) &&
+  (!deal || dealsFor(item, [deal]).length > 0);
+
+/** "Cider" should find the cider before the lagers that share its section. */
+function namesFirst(shelves: Shelf[], search: string): Shelf[] {
+  const isNamed = ({ sizes }: Product): boolean => holdsWords(sizes[0].name, search);
+  const lead = <T>(list: T[], leads: (one: T) => boolean): T[] => [
+    ...list.filter(leads),
+    ...list.filter((one) => !leads(one)),
+  ];
+  return lead(shelves, ({ products }) => products.some(isNamed)).map((shelf) => ({
+    ...shelf,
+    products: lead(shelf.products, isNamed),
+  }));
 }
 
 /** Food, then drink, then merchandise. Within each, sections and items keep the menu's order. */
@@ -76,9 +88,10 @@ export function stockShelves(menu: Menu, filter: ShopFilter): Shelf[] {
     shelf.products.push(product);
     shelves.set(item.category + title, shelf);
   }
-  return categorySchema.options.flatMap((category) =>
+  const inOrder = categorySchema.options.flatMap((category) =>
     [...shelves.values()].filter((shelf) => shelf.category === category),
   );
+  return filter.search ? namesFirst(inOrder, filter.search) : inOrder;
 }
 
 /** Everything that any size contains, or null if one size does not say. */

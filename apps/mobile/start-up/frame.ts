@@ -4,6 +4,7 @@ import { watchNoticeTaps } from '../device/notices';
 import { navigationRef, openLink, openTab } from '../navigation/actions';
 import { useChosenEventId } from '../stores/choice';
 import { onWake, watchNetwork } from '../stores/frame/network';
+import { revokeRetiredTokens } from '../stores/frame/revocation';
 import { useToken } from '../stores/frame/token';
 import { announce } from '../stores/messages';
 import { createPollingChannel } from '../stores/push-channel';
@@ -34,6 +35,11 @@ export function useFrameStartUp(): void {
       stopWaking();
       void pushChannel.unregister();
     };
+  }, [token]);
+
+  useEffect(() => {
+    void revokeRetiredTokens();
+    return onWake(() => void revokeRetiredTokens());
   }, [token]);
 
   useEffect(() => {

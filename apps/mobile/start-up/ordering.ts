@@ -65,7 +65,7 @@ export function useOrderingStartUp(): void {
 
   // A payment can also end while the fan is on another screen. A failure here waits for the next change.
   useEffect(() => {
-    if (orders !== savedOrders.current) followAttempt(orders).then(tellOutcome, asFailure);
+    if (orders !== savedOrders.current) followAttempt().then(tellOutcome, asFailure);
   }, [orders]);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import {
   type Checkout,
   type Menu,
   type MenuItem,
-  type Order,
+  type OrderLine,
 } from '@arena/shared';
 import {
   matchMenu,
@@ -83,11 +83,11 @@ export function removePaidLines({ eventId, orders }: Checkout): void {
   edit(eventId, { ...EMPTY, lines: lines.filter(({ qty }) => qty > 0) });
 }
 
-/** Tops the basket up to hold the order, so that asking twice does not double it. */
-export function repeatOrder(menu: Menu, order: Order): void {
+/** Tops the basket up to hold these lines, so that asking twice does not double it. */
+export function repeatLines(menu: Menu, wanted: readonly OrderLine[]): void {
   let { lines } = readBasket(menu.eventId);
   const problems: string[] = [];
-  for (const line of order.lines) {
+  for (const line of wanted) {
     if (line.qty <= qtyOf(lines, line.menuItemId)) continue;
     const { menuItemId, unitPricePence: pricePence, qty } = line;
     const fuller = withLine(lines, { menuItemId, name: showItemName(line), pricePence, qty });

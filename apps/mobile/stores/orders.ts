@@ -28,9 +28,6 @@ export const useLatestOrders = (): Order[] => latest.useSaved(LATEST)?.value ?? 
 export const readLatestOrders = (): Order[] => latest.read(LATEST)?.value ?? NONE;
 export const refreshLatestOrders = (): Promise<unknown> => latest.refresh(LATEST);
 
-/** Fetches the latest orders, and rejects if it cannot. */
-export const fetchLatestOrders = async (): Promise<Order[]> => (await client.call(watchOrders, LATEST)).value;
-
 export function useOrder(id: string): Copy<Order> {
   const list = latest.useCopy(LATEST, { everyMs: SAFETY_REFRESH_MS });
   const listed = list.data?.value.find((order) => order.id === id);

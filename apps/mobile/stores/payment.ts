@@ -1,15 +1,15 @@
-import { abandonCheckout, getCheckout, placeCheckout, type Checkout, type Order } from '@arena/shared';
+import { abandonCheckout, getCheckout, getCheckoutByKey, placeCheckout, type Checkout } from '@arena/shared';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { client } from '../config/client';
-import { looksPlaced, type CheckoutDraft } from '../rules/checkout';
+import type { CheckoutDraft } from '../rules/checkout';
 import { wasPaid } from '../rules/orders';
 import { removePaidLines } from './basket';
 import { asFailure } from './frame/failure';
 import { savedCopies } from './frame/saved-copies';
 import { savedStore } from './frame/saved-store';
 import { menus } from './menu';
-import { fetchLatestOrders, keepOrders, readLatestOrders } from './orders';
+import { keepOrders, readLatestOrders } from './orders';
 import { refreshProfile } from './session';
 
 /** One press of Pay, from before it is sent until its outcome is final. */
@@ -18,8 +18,6 @@ export interface Attempt {
   draft: CheckoutDraft;
   /** Null until the server's answer has arrived. */
   checkoutId: string | null;
-  /** The fan's checkouts before this one, so that it can be picked out if the answer is lost. */
-  knownCheckoutIds: string[];
   /** The fan has been told that it never reached the server. */
   reportedLost?: boolean;
 }
@@ -57,29 +55,30 @@ export function absorbCheckout(checkout: Checkout): Checkout {
   return checkout;
 }
 
-async function send(attempt: Attempt): Promise<Checkout> {
-  const { draft, idempotencyKey } = attempt;
-  const checkout = await client.call(placeCheckout, { body: { ...draft, idempotencyKey } });
-  if (usePayment.getState().attempt?.idempotencyKey === idempotencyKey)
+/** Ties the server's answer to its attempt, unless a later press of Pay has replaced that. */
+async function takeAnswer(attempt: Attempt, checkout: Checkout): Promise<Checkout> {
+  if (usePayment.getState().attempt?.idempotencyKey === attempt.idempotencyKey)
     await usePayment.save({ attempt: { ...attempt, checkoutId: checkout.id } });
   return absorbCheckout(checkout);
 }
 
 /** What became of an attempt, or null if the server never had it. Asking places no order. */
-async function findOut(attempt: Attempt, orders?: Order[]): Promise<Checkout | null> {
-  if (attempt.checkoutId)
-    return absorbCheckout(await client.call(getCheckout, { params: { id: attempt.checkoutId } }));
-  const placed = looksPlaced(attempt.draft, orders ?? (await fetchLatestOrders()), attempt.knownCheckoutIds);
-  // The same key fetches the answer that was lost.
-  return placed ? send(attempt) : null;
+async function findOut(attempt: Attempt): Promise<Checkout | null> {
+  try {
+    const params = { key: attempt.idempotencyKey };
+    return await takeAnswer(attempt, await client.call(getCheckoutByKey, { params }));
+  } catch (error) {
+    if (asFailure(error).code === 'not_found') return null;
+    throw error;
+  }
 }
 
 let paying = false;
 
 /** For after a restart, and whenever the fan's orders change. Null when there is nothing to find. */
-export async function followAttempt(orders?: Order[]): Promise<Checkout | null> {
+export async function followAttempt(): Promise<Checkout | null> {
   const { attempt } = usePayment.getState();
-  return attempt && !paying ? findOut(attempt, orders) : null;
+  return attempt && !paying ? findOut(attempt) : null;
 }
 
 async function sendAnew(draft: CheckoutDraft): Promise<Checkout> {
@@ -87,15 +86,11 @@ async function sendAnew(draft: CheckoutDraft): Promise<Checkout> {
   const attempt: Attempt =
     earlier && JSON.stringify(earlier.draft) === JSON.stringify(draft)
       ? { ...earlier, reportedLost: false }
-      : {
-          idempotencyKey: randomUUID(),
-          draft,
-          checkoutId: null,
-          knownCheckoutIds: readLatestOrders().map((order) => order.checkoutId),
-        };
+      : { idempotencyKey: randomUUID(), draft, checkoutId: null };
   await usePayment.save({ attempt });
   try {
-    return await send(attempt);
+    const body = { ...draft, idempotencyKey: attempt.idempotencyKey };
+    return await takeAnswer(attempt, await client.call(placeCheckout, { body }));
   } catch (error) {
     const failure = asFailure(error);
     // A refusal stored nothing, so an earlier checkout is still the one to follow.

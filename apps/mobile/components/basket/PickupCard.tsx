@@ -36,7 +36,7 @@ export function PickupCard({ pickup: { outlet, lines, slot, lostSlot }, floor, o
           <LineRow key={line.item.id} line={line} onChange={onChange} />
         ))}
         {slot && (
-          <Touchable onPress={() => setChoosing(true)} style={[styles.row, styles.slot]}>
+          <Touchable onPress={() => setChoosing(true)} style={styles.slot}>
             <Icon name="time-outline" size={22} ink="accent" />
             <Column grow style={styles.words}>
               <AppText variant="strong">{`Collect at ${showSlot(slot)}`}</AppText>
@@ -68,31 +68,33 @@ function LineRow({ line: { item, qty }, onChange }: { line: PricedLine; onChange
   const name = showItemName(item);
   return (
     <>
-      <Row style={styles.row}>
-        <Column grow style={styles.words}>
-          <AppText variant="heading">{name}</AppText>
-          <AllergenLine category={item.category} allergens={item.allergens} />
-          <Row wrap>
-            <AppText variant="strong">{showPounds(item.pricePence * qty)}</AppText>
+      <Column style={styles.line}>
+        <AppText variant="heading">{name}</AppText>
+        <AllergenLine category={item.category} allergens={item.allergens} />
+        <Row>
+          <Row grow wrap style={styles.price}>
+            <AppText variant="heading">{showPounds(item.pricePence * qty)}</AppText>
             {qty > 1 && <AppText variant="small">{`${showPounds(item.pricePence)} each`}</AppText>}
             {item.ageRestricted && <Tag label="18+" />}
           </Row>
-        </Column>
-        <Stepper name={name} value={qty} onChange={(wanted) => onChange(item, wanted - qty)} />
-      </Row>
+          <Stepper name={name} value={qty} onChange={(wanted) => onChange(item, wanted - qty)} />
+        </Row>
+      </Column>
       <Rule />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  line: { gap: 2, paddingHorizontal: gap.base, paddingTop: 12, paddingBottom: gap.tight },
+  price: { rowGap: 0 },
+  slot: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: gap.base,
     paddingVertical: 12,
+    backgroundColor: palette.inset,
   },
-  slot: { backgroundColor: palette.inset },
   words: { gap: 2 },
 });

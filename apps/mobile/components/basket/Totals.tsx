@@ -14,7 +14,7 @@ export function Totals({ quote }: { quote: Quote }): ReactNode {
         <Amount key={offerId} label={title} pence={-savingPence} ink="good" />
       ))}
       <Amount label="Subtotal" pence={quote.subtotalPence} />
-      {creditPence > 0 && <Amount label="Credit used" pence={-quote.creditUsedPence} ink="good" />}
+      {quote.creditUsedPence > 0 && <Amount label="Credit used" pence={-quote.creditUsedPence} ink="good" />}
       {hasMerch && creditPence > quote.creditUsedPence + quote.creditKeptBackPence && (
         <AppText variant="small">Credit pays for food and drink, but not for merchandise.</AppText>
       )}

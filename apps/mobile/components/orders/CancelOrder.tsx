@@ -1,7 +1,7 @@
-import { showPounds, sumOf, type Order } from '@arena/shared';
+import { canStillCancel, showPounds, sumOf, type Order } from '@arena/shared';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { canCancel, showWhen } from '../../rules/orders';
+import { showWhen } from '../../rules/orders';
 import { cancelOrder } from '../../stores/orders';
 import { AppText, Button, ConfirmDialog, FailureNotice } from '..';
 
@@ -33,7 +33,7 @@ export function CancelOrder({ order, siblings, nowMs }: Props): ReactNode {
     setAsking(false);
   });
   // The lane may start the order while the question is on screen.
-  if (!order.cancellableUntil || !canCancel(order, nowMs))
+  if (!order.cancellableUntil || !canStillCancel(order, nowMs))
     return order.state === 'refunded' ? null : <FailureNotice failure={cancel.failure} />;
   return (
     <>

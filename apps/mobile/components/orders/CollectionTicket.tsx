@@ -7,7 +7,7 @@ import {
   type Order,
 } from '@arena/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { isToCollect, needsId } from '../../rules/orders';
 import { corner, gap, palette } from '../../theme';
@@ -43,7 +43,7 @@ export function CollectionTicket({ order, nowMs }: { order: Order; nowMs: number
           </AppText>
         </View>
       }
-      eyebrow={order.outletName}
+      eyebrow={[order.outletName, order.slotName].filter(Boolean).join(' · ')}
       eyebrowInk="meta"
       title={headlineOf(order, toCollect)}
       facts={[
@@ -66,6 +66,8 @@ export function CollectionTicket({ order, nowMs }: { order: Order; nowMs: number
 }
 
 function CollectionCode({ code }: { code: string }): ReactNode {
+  // On a short phone the whole QR code must still show without scrolling.
+  const short = useWindowDimensions().height < 700;
   return (
     <Column style={styles.code}>
       <Column style={styles.words}>
@@ -85,8 +87,13 @@ function CollectionCode({ code }: { code: string }): ReactNode {
           </AppText>
         </View>
       </Column>
-      <View accessible role="img" aria-label="QR code of the collection code" style={styles.qr}>
-        <QRCode value={code} size={156} ecl="Q" />
+      <View
+        accessible
+        role="img"
+        aria-label="QR code of the collection code"
+        style={[styles.qr, short && styles.smallQr]}
+      >
+        <QRCode value={code} size={short ? 105 : 156} ecl="Q" />
       </View>
     </Column>
   );
@@ -132,6 +139,7 @@ const styles = StyleSheet.create({
   letters: { fontSize: 44, lineHeight: 54, letterSpacing: 4 },
   // A scanner needs a white margin around the code.
   qr: { padding: gap.section, borderRadius: corner.card, backgroundColor: palette.headline },
+  smallQr: { padding: gap.base },
   step: { height: 5, borderRadius: corner.pill, backgroundColor: palette.outline },
   reached: { backgroundColor: palette.accent },
 });

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerNow } from '../../hooks/useServerNow';
-import { isToCollect, showLines, showWhen } from '../../rules/orders';
+import { isToCollect, linesKept, showLines, showWhen } from '../../rules/orders';
 import { useLatestOrders } from '../../stores/orders';
 import { useUnpaidCheckoutId } from '../../stores/shop';
 import { palette } from '../../theme';
@@ -48,7 +48,7 @@ function TicketStub({ order, nowMs }: { order: Order; nowMs: number }): ReactNod
             {order.collectionCode}
           </AppText>
           <AppText variant="small" numberOfLines={1}>
-            {showLines(order.lines)}
+            {showLines(linesKept(order))}
           </AppText>
         </Column>
         <Icon name="qr-code-outline" size={36} ink="accent" />

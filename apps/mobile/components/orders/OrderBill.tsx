@@ -5,6 +5,19 @@ import { AppText, Card, Column, Row, Rule, Section, Tag } from '..';
 import { AllergenLine } from '../shop/AllergenLine';
 import { Amount } from './Amount';
 
+function HowPaid({ order }: { order: Order }): ReactNode {
+  const { subtotalPence, creditUsedPence, paidPence } = order;
+  if (!wasPaid(order)) return <Amount label="Not charged" pence={subtotalPence} ink="meta" />;
+  if (paidPence === 0)
+    return <Amount label={creditUsedPence > 0 ? 'Paid with credit' : 'Total'} pence={subtotalPence} total />;
+  return (
+    <>
+      {creditUsedPence > 0 && <Amount label="Credit used" pence={-creditUsedPence} ink="good" />}
+      <Amount label="Paid by card" pence={paidPence} total />
+    </>
+  );
+}
+
 export function OrderBill({ order }: { order: Order }): ReactNode {
   return (
     <Section label={order.eventTitle}>
@@ -22,16 +35,7 @@ export function OrderBill({ order }: { order: Order }): ReactNode {
         ))}
         <Rule />
         {order.discountPence > 0 && <Amount label="Offers" pence={-order.discountPence} ink="good" />}
-        {wasPaid(order) ? (
-          <>
-            {order.creditUsedPence > 0 && (
-              <Amount label="Credit used" pence={-order.creditUsedPence} ink="good" />
-            )}
-            <Amount label="Paid by card" pence={order.paidPence} total />
-          </>
-        ) : (
-          <Amount label="Not charged" pence={order.subtotalPence} ink="meta" />
-        )}
+        <HowPaid order={order} />
         {order.refundedCreditPence > 0 && (
           <Amount label="Refunded to your credit" pence={order.refundedCreditPence} ink="staff" />
         )}

@@ -70,17 +70,17 @@ export function ItemSheet({ product: { sizes, outlet }, floor, onChange, onClose
 
   return (
     <Sheet title={sizes.length > 1 ? size.name : showItemName(size)} onClose={onClose} footer={footer}>
-      <Row space="base" style={styles.top}>
+      <Row space="base">
         <ItemPicture
           item={size.imageUrl ? size : (sizes.find((other) => other.imageUrl) ?? size)}
-          width={120}
+          width={96}
         />
         <Column grow>
           <AppText variant="figure">{showPounds(size.pricePence)}</AppText>
-          {description ? <AppText>{description}</AppText> : null}
           <ProductTags sizes={[size]} deals={floor.deals} />
         </Column>
       </Row>
+      {description ? <AppText>{description}</AppText> : null}
       {sizes.length > 1 && (
         <Column role="radiogroup" aria-label="Options">
           {sizes.map((option) => (
@@ -135,7 +135,6 @@ const Fact = ({ icon, children }: { icon: IconName; children: ReactNode }): Reac
 );
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
   fact: { flexDirection: 'row', gap: gap.tight },
   grow: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { ChooseEventPrompt } from '../../components/shop/ChooseEventPrompt';
 import { useAddToBasket } from '../../hooks/useAddToBasket';
 import { useCheckout } from '../../hooks/useCheckout';
 import { openTab } from '../../navigation/actions';
+import { useBasketWatch } from '../../stores/basket-watch';
 import { useChosenEvent, useChosenEventId } from '../../stores/choice';
 import type { Copy } from '../../stores/frame/saved-copies';
 import { useShopFloor, type ShopFloor } from '../../stores/shop';
@@ -24,7 +25,6 @@ export function BasketScreen(): ReactNode {
   );
 }
 
-// It does not poll, so that figures never move under a thumb. If they are out of date, Pay stops and says how.
 function EventBasket({ eventId }: { eventId: string }): ReactNode {
   const copy = useShopFloor(eventId);
   if (copy.data?.quote.lines.length) return <FilledBasket copy={copy} floor={copy.data} />;
@@ -50,6 +50,7 @@ function FilledBasket({ copy, floor }: { copy: Copy<ShopFloor>; floor: ShopFloor
   const event = useChosenEvent().data;
   const checkout = useCheckout(floor);
   const { change, remark } = useAddToBasket(copy);
+  useBasketWatch(menu.eventId);
   const hint = nearDeal(quote.lines, deals, menu.items);
   const footer = (
     <>

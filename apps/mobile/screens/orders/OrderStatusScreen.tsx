@@ -51,7 +51,10 @@ function OrderStatus({ order, onSwitch }: { order: Order; onSwitch: (orderId: st
         {siblings.length > 1 && (
           <Segments
             label="Your orders from this payment"
-            options={siblings.map(({ id, laneCode }) => ({ value: id, label: `Lane ${laneCode}` }))}
+            options={siblings.map(({ id, laneCode, state }) => ({
+              value: id,
+              label: `Lane ${laneCode}${state === 'ready' ? ' · Ready' : ''}`,
+            }))}
             value={order.id}
             onChange={onSwitch}
           />

@@ -16,10 +16,8 @@ import { stockShelves } from '../../rules/shelves';
 import { useChosenEvent, useChosenEventId } from '../../stores/choice';
 import { NO_NEEDS, useDietaryNeeds } from '../../stores/dietary-needs';
 import type { Copy } from '../../stores/frame/saved-copies';
+import { MENU_REFRESH_MS } from '../../stores/menu';
 import { useShopFloor, type ShopFloor } from '../../stores/shop';
-
-/** So that a sold-out mark or a pause shows within seconds. */
-const REFRESH_MS = 4000;
 
 interface OfferFilter {
   offerId: string | undefined;
@@ -45,7 +43,7 @@ export function ShopScreen({ route, navigation }: TabProps<'Shop'>): ReactNode {
 }
 
 function EventShop({ eventId, ...offer }: { eventId: string } & OfferFilter): ReactNode {
-  const copy = useShopFloor(eventId, { everyMs: REFRESH_MS });
+  const copy = useShopFloor(eventId, { everyMs: MENU_REFRESH_MS });
   const event = useChosenEvent().data;
   const subtitle = event && `${showDay(event.startsAt)} · ${event.title}`;
   const floor = copy.data;

@@ -41,11 +41,13 @@ export function startHeldPoll<Value>({ ask, onReply, onFailure }: HeldPollOption
       onReply(reply);
     } catch (error) {
       if (signal.aborted) return;
+      const failure = asFailure(error);
+      const backOffMs = Math.min(1000 * 2 ** failures, LONGEST_BACK_OFF_MS);
       // The jitter keeps a crowd from returning together.
-      const waitMs = Math.min(1000 * 2 ** failures, LONGEST_BACK_OFF_MS) * (0.5 + Math.random());
+      const waitMs = failure.retryAfterMs + backOffMs * (0.5 + Math.random());
       clearTimeout(timer);
       timer = setTimeout(() => void poll(undefined, failures + 1), waitMs);
-      onFailure?.(asFailure(error));
+      onFailure?.(failure);
     }
   }
 

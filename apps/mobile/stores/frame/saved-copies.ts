@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { client } from '../../config/client';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
 import { serverNow } from './clock';
-import { asFailure, isOutcomeUnknown, type Failure } from './failure';
+import { asFailure, pauseAfter, type Failure } from './failure';
 import { onSignOut, savedStore } from './saved-store';
 import { useToken } from './token';
 
@@ -36,8 +36,6 @@ interface Options {
   /** How many different inputs are kept. The oldest go first. */
   keep?: number;
 }
-
-const RETRY_MS = 8000;
 
 /** A store of one GET call's replies, keyed by its input (`{}` when it takes none). */
 export function savedCopies<E extends Endpoint>(
@@ -112,8 +110,7 @@ export function savedCopies<E extends Endpoint>(
       const failure = useFailures((state) => state[key]);
       const asker = useToken((state) => (personal ? state.token : null));
       const refresh = useCallback(async () => key && refreshKey(key), [key]);
-      const retryMs = failure && isOutcomeUnknown(failure) ? RETRY_MS : undefined;
-      useRefreshInView(refresh, { everyMs: everyMs ?? retryMs, restartKey: asker });
+      useRefreshInView(refresh, { everyMs: pauseAfter(failure, everyMs), restartKey: asker });
       return { data: entry?.data, savedAt: entry?.savedAt, failure, refresh };
     },
     useSaved: (input) => useEntries((state) => state.entries[keyOf(input)]?.data),

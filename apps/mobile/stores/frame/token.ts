@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { writeToken } from '../../device/token-store';
+import { readToken, writeToken } from '../../device/token-store';
 import { forgetPerson } from './saved-store';
 
 /** `refused` means that the server ended the session, and not the person. */
@@ -10,7 +10,15 @@ export async function keepToken(token: string): Promise<void> {
   useToken.setState({ token, refused: false });
 }
 
+/** Tokens that the person has signed out of, and that the server may still honour. */
+export const readRetiredTokens = async (): Promise<string[]> =>
+  (await readToken('arena.retired'))?.split(' ') ?? [];
+export const writeRetiredTokens = (tokens: string[]): Promise<void> =>
+  writeToken(tokens.join(' '), 'arena.retired');
+
 export async function dropToken({ refused }: { refused: boolean }): Promise<void> {
+  const { token } = useToken.getState();
+  if (token && !refused) await writeRetiredTokens([...(await readRetiredTokens()), token]);
   useToken.setState({ token: null, refused });
   forgetPerson();
   await writeToken(null);

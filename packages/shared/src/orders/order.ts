@@ -80,6 +80,9 @@ export const orderSchema = z.object({
 });
 export type Order = z.output<typeof orderSchema>;
 
+export const canStillCancel = ({ cancellableUntil }: Order, nowMs: number): boolean =>
+  cancellableUntil !== null && nowMs < Date.parse(cancellableUntil);
+
 export const getOrder = endpoint({
   method: 'GET',
   path: '/api/orders/:id',
