@@ -82,7 +82,7 @@ test('an editor publishes a quiz, two fans play, the draw runs, and the winner s
 
   await press(ben, /Leaderboard/);
   await expect(shownText(ben, 'Ada')).toBeVisible();
-  await expect(shownText(ben, 'Ben (you)').last()).toBeVisible();
+  await expect(ben.getByRole('group', { name: 'Rank 2: Ben (you), 0 out of 2' }).last()).toBeVisible();
   const bigScreen = await openBrowser(quizScreenPath(params.id), {});
   await expect(bigScreen.getByRole('listitem')).toHaveText([/1\s*Ada\s*2\/2/, /2\s*Ben\s*0\/2/]);
 

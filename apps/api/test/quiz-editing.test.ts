@@ -243,7 +243,7 @@ describe('importing questions', () => {
     const results = [
       {
         type: 'multiple',
-        question: 'Who is &quot;the keeper&quot;?',
+        question: 'Who&nbsp;is  &quot;the keeper&quot;?',
         correct_answer: 'Ren&eacute;&#039;s son',
         incorrect_answers: ['A', 'B', 'C'],
       },

@@ -247,8 +247,20 @@ describe('the leaderboard', () => {
       { rank: 2, name: '<b>Cy</b>', score: 4, timeMs: 12_000 },
       { rank: 4, name: 'Dee', score: 3, timeMs: 2000 },
     ]);
-    expect(await quiz.result(tied)).toMatchObject({ rank: 2, players: 4 });
-    expect(await quiz.result(quickButWrong)).toMatchObject({ rank: 4 });
+    const elsewhere = await makeQuiz(t);
+    const winner = await elsewhere.play(1, { displayName: 'Eve' });
+    const results = [
+      quiz.result(quickButWrong),
+      elsewhere.result(winner),
+      quiz.result(tied),
+      quiz.result(tied),
+    ];
+    expect((await Promise.all(results)).map(({ name, rank, players }) => [name, rank, players])).toEqual([
+      ['Dee', 4, 4],
+      ['Eve', 1, 1],
+      ['<b>Cy</b>', 2, 4],
+      ['<b>Cy</b>', 2, 4],
+    ]);
     const screen = await (await fetch(t.url + quizScreenPath(quiz.id))).text();
     expect(screen).toContain('&lt;b&gt;Cy');
     expect(screen).not.toContain('Rude');

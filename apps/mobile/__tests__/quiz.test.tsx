@@ -37,7 +37,7 @@ test('a fan plays through, and sees their score, rank and entry', async () => {
   await see("You're in the draw");
   expect(screen.getByLabelText('You scored 2 out of 2')).toBeOnTheScreen();
   await press(/Leaderboard/);
-  await see('Sam Okafor (you)');
+  await screen.findAllByLabelText(/Sam Okafor \(you\)/);
 });
 
 test('an answer given with no signal is kept, and sent again', async () => {

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { ConfirmButton, Loaded, NothingHere, Section, Tag, useAction } from '../frame';
 import { MediaView } from '../offers/MediaView';
 import { ImportQuestions } from './ImportQuestions';
+import { useRepeats } from './PublishQuiz';
 import { QuestionDialog, VoidQuestion } from './QuestionDialog';
 import { OptionsLine } from './QuestionPreview';
 import { TestRun } from './TestRun';
@@ -16,6 +17,7 @@ interface RowProps {
   quiz: QuizRecord;
   questions: QuestionRecord[];
   index: number;
+  isRepeat: boolean;
 }
 
 function EditButtons({ quiz, questions, index }: RowProps): ReactElement {
@@ -60,7 +62,7 @@ function EditButtons({ quiz, questions, index }: RowProps): ReactElement {
 }
 
 function QuestionRow(props: RowProps): ReactElement {
-  const { quiz, questions, index } = props;
+  const { quiz, questions, index, isRepeat } = props;
   const question = questions[index]!;
   return (
     <Stack
@@ -81,6 +83,7 @@ function QuestionRow(props: RowProps): ReactElement {
       </Box>
       {question.imageUrl && <MediaView address={question.imageUrl} width={80} />}
       <Stack direction="row" alignItems="center" gap={0.5}>
+        {isRepeat && !quiz.frozen && <Tag tone="waiting">Repeated</Tag>}
         {!quiz.frozen && <EditButtons {...props} />}
         {question.voidReason !== null && <Tag tone="bad">Void</Tag>}
         {quiz.frozen && !quiz.drawnAt && question.voidReason === null && <VoidQuestion question={question} />}
@@ -90,6 +93,7 @@ function QuestionRow(props: RowProps): ReactElement {
 }
 
 export function Questions({ quiz }: { quiz: QuizRecord }): ReactElement {
+  const repeatedIds = useRepeats(quiz.id).map(({ questionId }) => questionId);
   return (
     <Loaded query={useQuestions(quiz.id)}>
       {({ data: questions }) => (
@@ -115,7 +119,13 @@ export function Questions({ quiz }: { quiz: QuizRecord }): ReactElement {
           ) : (
             <Stack role="list" gap={1}>
               {questions.map(({ id }, index) => (
-                <QuestionRow key={id} quiz={quiz} questions={questions} index={index} />
+                <QuestionRow
+                  key={id}
+                  quiz={quiz}
+                  questions={questions}
+                  index={index}
+                  isRepeat={repeatedIds.includes(id)}
+                />
               ))}
             </Stack>
           )}

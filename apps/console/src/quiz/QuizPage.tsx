@@ -1,12 +1,13 @@
-import { copyQuiz, publishQuiz, type QuizRecord } from '@arena/shared';
-import { Alert, Box, Button, Stack, Tab, Tabs } from '@mui/material';
+import { copyQuiz, type QuizRecord } from '@arena/shared';
+import { Alert, Box, Stack, Tab, Tabs } from '@mui/material';
 import { useState, type ReactElement } from 'react';
-import { useNotify, useRecordContext } from 'react-admin';
+import { useRecordContext } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 import { FormDialog, PickByName, RecordForm, showInZone, useAction } from '../frame';
 import { EVENT_PICKER } from '../offers/event-picker';
 import { DrawWinners } from './prizes/DrawWinners';
 import { Players } from './Players';
+import { PublishQuiz, RepeatsWarning } from './PublishQuiz';
 import { Questions } from './Questions';
 import { QuizInputs } from './QuizInputs';
 import { QuizState } from './QuizList';
@@ -30,11 +31,9 @@ function Summary(): ReactElement {
 }
 
 function Actions(): ReactElement {
-  const { id, published, frozen } = useRecordContext<QuizRecord>()!;
-  const publish = useAction(publishQuiz, published ? 'Quiz unpublished' : 'Quiz published');
+  const quiz = useRecordContext<QuizRecord>()!;
   const copy = useAction(copyQuiz, 'Copied as a draft');
   const navigate = useNavigate();
-  const notify = useNotify();
   return (
     <>
       <FormDialog
@@ -43,29 +42,16 @@ function Actions(): ReactElement {
         schema={copyQuiz.body}
         submitLabel="Copy"
         onSubmit={async (body) =>
-          navigate(`/quizzes/${(await copy.mutateAsync({ params: { id }, body })).id}`)
+          navigate(`/quizzes/${(await copy.mutateAsync({ params: { id: quiz.id }, body })).id}`)
         }
       >
         <Alert severity="info" sx={{ mb: 2 }}>
-          The copy is a draft, with its times moved to match. Anyone who plays this quiz gets to see its
-          answers, so change the questions if the copy has a prize.
+          The copy is a draft, with its times moved to match. Players get to see the answers, so if either
+          quiz has a prize, the copy needs new questions before it is published.
         </Alert>
         <PickByName source="eventId" {...EVENT_PICKER} />
       </FormDialog>
-      {!frozen && (
-        <Button
-          variant={published ? 'outlined' : 'contained'}
-          loading={publish.isPending}
-          onClick={() =>
-            publish.mutate(
-              { params: { id }, body: { published: !published } },
-              { onError: ({ message }) => notify(message, { type: 'error' }) },
-            )
-          }
-        >
-          {published ? 'Unpublish' : 'Publish'}
-        </Button>
-      )}
+      {!quiz.frozen && <PublishQuiz quiz={quiz} />}
     </>
   );
 }
@@ -74,6 +60,7 @@ function Parts({ quiz, form }: { quiz: QuizRecord; form: ReactElement }): ReactE
   const [part, setPart] = useState('questions');
   return (
     <>
+      <RepeatsWarning quiz={quiz} />
       <Tabs value={part} onChange={(_, next: string) => setPart(next)} variant="scrollable">
         <Tab value="questions" label="Questions" />
         <Tab value="settings" label="Times and prize" />

@@ -17,26 +17,39 @@ export function PlacingRow({
 }): ReactNode {
   const { rank, name, score, timeMs } = placing;
   const medal = MEDALS[rank - 1];
+  const detail = `${mine ? 'You · ' : ''}${showSeconds(timeMs)}`;
   return (
-    <Row accessible style={[styles.row, mine && styles.mine]}>
+    <Row
+      accessible
+      role="group"
+      aria-label={`Rank ${rank}: ${name}${mine ? ' (you)' : ''}, ${score} out of ${outOf} in ${showSeconds(timeMs)}`}
+      style={[styles.row, mine && styles.mine]}
+    >
       <View style={[styles.rank, { backgroundColor: medal }]}>
         <AppText variant="heading" ink={medal ? 'ground' : 'body'}>
           {rank.toLocaleString('en-GB')}
         </AppText>
       </View>
-      <Column grow>
+      <Column grow style={styles.words}>
         <AppText variant="heading" numberOfLines={2}>
-          {mine ? `${name} (you)` : name}
+          {name}
         </AppText>
+        <AppText variant="small">{detail}</AppText>
       </Column>
-      <AppText variant="small">{showSeconds(timeMs)}</AppText>
       <AppText variant="figure" ink="accent">{`${score}/${outOf}`}</AppText>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 12, padding: 12, borderRadius: corner.card, backgroundColor: palette.card },
+  row: {
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: gap.tight,
+    borderRadius: corner.card,
+    backgroundColor: palette.card,
+  },
+  words: { gap: 0 },
   mine: { backgroundColor: tint(palette.accent) },
   rank: {
     minWidth: 32,

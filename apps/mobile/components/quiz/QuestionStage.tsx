@@ -26,16 +26,18 @@ function cueFor(phase: PlayPhase, unsent: QuizAnswer | null): string {
 }
 
 export function QuestionStage({ question, phase, unsent, now, onAnswer }: Props): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { step, number, text, imageUrl } = question;
-  // Against the clock, scrolling costs time, so a short phone gets smaller parts.
-  const compact = height < SHORT_PHONE;
+  // Against the clock, scrolling costs time, so a short phone or large text gets smaller parts.
+  const compact = height / fontScale < SHORT_PHONE;
   const isLong = text.length > LONG_QUESTION;
   const textSize = compact && isLong ? 'heading' : compact || isLong || imageUrl ? 'figure' : 'title';
   const space = compact ? 'tight' : 'base';
   const ranOut = phase === 'time_up' && !unsent;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`Question ${number}. ${text}`), [number, text]);
+  // With the options, so that nobody spends their seconds finding out what they are.
+  const spoken = `Question ${number}. ${text} Options: ${question.options.join('; ')}.`;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   useEffect(() => void (ranOut && feel('warning')), [ranOut]);
 
   function choose(choice: number): void {

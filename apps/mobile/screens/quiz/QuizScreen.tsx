@@ -2,6 +2,7 @@ import { entryWindow, scoreToPass, type Quiz, type QuizResult } from '@arena/sha
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Column, ListRow, Loaded, Screen } from '../../components';
+import { BackToHome } from '../../components/home/BackToHome';
 import { ConfirmToWin } from '../../components/prizes/ConfirmToWin';
 import { DrawTerms } from '../../components/prizes/DrawTerms';
 import { DrawLink, EntryOutcome } from '../../components/prizes/EntryOutcome';
@@ -10,6 +11,7 @@ import { PlayButton } from '../../components/quiz/PlayButton';
 import { ScoreCard } from '../../components/quiz/ScoreCard';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { ScreenProps } from '../../navigation/types';
+import { isWithdrawn } from '../../stores/events';
 import { useWinsAnsweredAt } from '../../stores/prizes';
 import { quizStandings, quizzes } from '../../stores/quiz';
 
@@ -80,6 +82,14 @@ export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactNode {
     lastNews.current = news;
   });
 
+  if (isWithdrawn(copy))
+    return (
+      <BackToHome
+        icon="flash-outline"
+        title="This quiz is not running"
+        message="It may have been taken down. Home has the latest for your event."
+      />
+    );
   return (
     <Screen
       onRefresh={refresh}

@@ -1,9 +1,9 @@
 import { decodeHTML } from 'entities';
 import { z } from 'zod';
-import { unreadableFile } from '../../spreadsheets/read-table';
+import { plainText, unreadableFile } from '../../spreadsheets/read-table';
 import type { ReadRow } from './read-row';
 
-const encoded = z.string().transform((value) => decodeHTML(value));
+const encoded = z.string().transform((value) => plainText(decodeHTML(value)).replace(/\s+/g, ' '));
 const entrySchema = z.object({
   question: encoded,
   correct_answer: encoded,
