@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { getHome, getProfile } from '@arena/shared';
 import { expect, expectAccessible, shownText, test } from './support';
 
@@ -52,6 +53,50 @@ test("a poster's link chooses its event, which follows the fan to another browse
   await expect.poll(async () => (await fan.call(getProfile)).selectedEventId).toBe(demo.homeGame.id);
   const other = await openApp({ as: fan });
   await expect(shownText(other, demo.homeGame.title)).toBeVisible();
+});
+
+test('an editor sets up a night, publishes, moves and cancels it, and a fan’s Home follows', async ({
+  demo,
+  openApp,
+  openConsole,
+}) => {
+  const staff = await openConsole({ path: '#/events/create' });
+  const confirm = (name) => staff.getByRole('dialog').getByRole('button', { name }).click();
+  await staff.getByLabel('Title').fill('Gala; with friends');
+  await staff.getByLabel('Venue').click();
+  await staff.getByRole('option', { name: demo.concert.venueName }).click();
+  await staff.getByLabel('Starts').fill('2099-06-06T20:00');
+  await expect(staff.getByLabel('Doors')).toHaveValue('2099-06-06T19:00');
+  await staff.getByLabel('Ticket link').fill(`${demo.url}/health`);
+  await press(staff, 'Save');
+  await press(staff, 'Publish');
+  await expect(staff.getByRole('dialog')).toContainText('No artwork');
+  await confirm('Publish');
+  await expect(staff.getByRole('link', { name: 'QR poster' })).toBeVisible();
+
+  const eventId = /events\/([\w-]+)/.exec(staff.url())[1];
+  const phone = await openApp({ path: `events/${eventId}` });
+  const [file] = await Promise.all([phone.waitForEvent('download'), press(phone, 'Add to calendar')]);
+  expect(await readFile(await file.path(), 'utf8')).toContain(
+    'DTSTART:20990606T180000Z\r\nDTEND:20990606T223000Z\r\nSUMMARY:Gala\\; with friends\r\n',
+  );
+  const [seller] = await Promise.all([phone.context().waitForEvent('page'), press(phone, 'Buy tickets')]);
+  await expect(seller).toHaveURL('/health');
+  await expectAccessible(phone);
+  await press(phone, "I'm going");
+
+  await press(staff, 'Move');
+  await staff.getByLabel('New start').fill('2099-06-07T19:00');
+  await confirm('Move the event');
+  await expect(staff.getByLabel('Doors')).toHaveValue('2099-06-07T18:00');
+  await phone.reload();
+  await expect(shownText(phone, /moved from Sat 6 Jun, 20:00 to Sun 7 Jun, 19:00/)).toBeVisible();
+
+  await press(staff, 'Cancel event');
+  await confirm('Cancel event');
+  await expect(staff.getByText('no order is waiting for a refund')).toBeVisible();
+  await phone.reload();
+  await expect(shownText(phone, 'This event has been cancelled')).toBeVisible();
 });
 
 test('an editor copies a night, and previews the draft at other times', async ({ demo, openConsole }) => {

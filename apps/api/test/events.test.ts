@@ -1,23 +1,31 @@
 import {
+  articleRecords,
+  competitionRecords,
   copyEvent,
   eventRecords,
   exclusiveRecords,
   getEvent,
   getEventChecklist,
   getHome,
+  getLightshow,
   getMenu,
   HOME_BYTES,
   listEvents,
   moveEvent,
   offerRecords,
+  pollRecords,
   previewHome,
+  quizRecords,
+  saveLightCues,
   setEventState,
   showClock,
+  startLightshow,
 } from '@arena/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { refusalOf, useArena, type Person } from './support/harness';
 import { makeNight, type Night } from './support/night';
 import { buy, reread } from './support/ordering';
+import { CREDIT, makeQuiz } from './support/quizzing';
 
 const t = useArena();
 let night: Night;
@@ -59,6 +67,21 @@ const addOffer = (changes = {}) =>
 const addArticle = (changes = {}) =>
   editor.call(exclusiveRecords.create, {
     body: { eventId: night.event.id, kind: 'article', title: 'Set list', body: 'Secret', ...changes },
+  });
+
+const addPoll = () =>
+  editor.call(pollRecords.create, {
+    body: {
+      eventId: night.event.id,
+      question: 'Encore?',
+      options: ['Yes', 'No'],
+      closesAt: '2027-01-09T21:00:00Z',
+    },
+  });
+const addCues = () =>
+  editor.call(saveLightCues, {
+    ...asFan(),
+    body: { version: 0, repeats: false, cues: [{ colour: '#FF0000', effect: 'solid', durationMs: 1000 }] },
   });
 
 describe('drafts and listings', () => {
@@ -140,6 +163,37 @@ describe('Home', () => {
     await addArticle({ title: 'Their team sheet', eventId: other.id });
     const { offers, exclusives } = await homeOf();
     expect([...offers, ...exclusives].map((card) => card.title)).toEqual(['Ours', 'Our set list']);
+  });
+
+  test('has the latest three news items, and says whether there is a vote or a lightshow', async () => {
+    expect(await homeOf()).toMatchObject({ news: [], hasPoll: false, hasLightshow: false });
+    for (const day of ['05', '08', '06', '07', '10'])
+      await editor.call(articleRecords.create, {
+        body: {
+          venueId: night.venue.id,
+          section: 'news',
+          title: day,
+          body: 'News',
+          publishedAt: `2027-01-${day}T09:00:00Z`,
+        },
+      });
+    await addPoll();
+    await addCues();
+    t.clock.advance(5000);
+    const { news, ...home } = await homeOf();
+    expect(news.map(({ title }) => title)).toEqual(['08', '07', '06']);
+    expect(home).toMatchObject({ hasPoll: true, hasLightshow: true });
+    t.clock.set(night.event.endsAt);
+    expect(await homeOf()).toMatchObject({ hasPoll: true, hasLightshow: false });
+  });
+
+  test("a draft's preview has its quiz's banner", async () => {
+    const { eventId, id } = await makeQuiz(t, CREDIT, { event: { status: 'draft' } });
+    const { banners } = await editor.call(previewHome, {
+      ...onEvent(eventId),
+      query: { at: '2027-01-09T17:00:00Z' },
+    });
+    expect(banners).toMatchObject([{ kind: 'quiz', id }]);
   });
 
   test('offers only the times that can still be ordered for', async () => {
@@ -275,6 +329,31 @@ describe('copying and moving', () => {
     expect((await editor.call(exclusiveRecords.list, { query })).data).toMatchObject([
       { unlocksAt: '2027-03-23T09:00:00.000Z' },
     ]);
+  });
+
+  test('a move carries quizzes, competitions, votes and the lightshow along', async () => {
+    const contest = {
+      ...CREDIT,
+      eventId: night.event.id,
+      title: 'Win',
+      opensAt: '2027-01-09T18:00:00Z',
+      closesAt: '2027-01-09T20:00:00Z',
+    };
+    await editor.call(quizRecords.create, { body: { ...contest, secondsPerQuestion: 10 } });
+    await editor.call(competitionRecords.create, {
+      body: { ...contest, kind: 'question', question: 'Who?', options: ['Us', 'Them'], rightAnswer: 'Us' },
+    });
+    await addPoll();
+    await addCues();
+    await editor.call(startLightshow, { ...asFan(), body: { at: '2027-01-09T19:25:00Z' } });
+
+    await withMove();
+    const listed = async ({ list }) => (await editor.call(list, { query: { eventId: night.event.id } })).data;
+    const times = [{ opensAt: '2027-04-03T17:00:00.000Z', closesAt: '2027-04-03T19:00:00.000Z' }];
+    expect(await listed(quizRecords)).toMatchObject(times);
+    expect(await listed(competitionRecords)).toMatchObject(times);
+    expect(await listed(pollRecords)).toMatchObject([{ closesAt: '2027-04-03T20:00:00.000Z' }]);
+    expect((await t.guest.call(getLightshow, asFan())).startsAt).toBe('2027-04-03T18:25:00.000Z');
   });
 
   test('of two editors moving it at once, one is told, and it moves once', async () => {

@@ -1,4 +1,4 @@
-import { saveProfile, type Profile } from '@arena/shared';
+import { isStillOn, saveProfile, type Profile } from '@arena/shared';
 import { client } from '../config/client';
 import { useChoice } from './choice';
 import { homes } from './events';
@@ -19,8 +19,20 @@ async function sendChoice(eventId: string): Promise<void> {
   useChoice.setState((now) => ({ sent: now.eventId === eventId }));
 }
 
+async function followProfile({ selectedVenueId, selectedEventId }: Profile): Promise<void> {
+  const { eventId } = useChoice.getState();
+  if (!selectedEventId || selectedEventId === eventId) return;
+  if (eventId) {
+    // Tonight's receipts must not give way to a night that is over too, or was called off.
+    const home = await homes.refresh({ params: { eventId: selectedEventId } });
+    if (!home || !isStillOn(home.event, serverNow()) || useChoice.getState().eventId !== eventId) return;
+  }
+  useChoice.setState({ venueId: selectedVenueId, eventId: selectedEventId, madeHere: false });
+  if (!eventId) await homes.refresh({ params: { eventId: selectedEventId } });
+}
+
 /** A choice made on this phone wins, until its night is over. Otherwise the phone follows the profile. */
-export async function syncChoice({ selectedVenueId, selectedEventId }: Profile): Promise<void> {
+export async function syncChoice(profile: Profile): Promise<void> {
   const { eventId, madeHere, sent } = useChoice.getState();
   if (eventId && madeHere) {
     const home = homes.read({ params: { eventId } });
@@ -28,7 +40,5 @@ export async function syncChoice({ selectedVenueId, selectedEventId }: Profile):
     if (!home) return;
     if (serverNow() < Date.parse(home.event.endsAt)) return sent ? undefined : sendChoice(eventId);
   }
-  if (!selectedEventId || selectedEventId === eventId) return;
-  useChoice.setState({ venueId: selectedVenueId, eventId: selectedEventId, madeHere: false });
-  await homes.refresh({ params: { eventId: selectedEventId } });
+  await followProfile(profile);
 }

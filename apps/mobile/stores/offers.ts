@@ -1,6 +1,7 @@
 import { getOffer, listEventOffers, unexpired, type EventOffers, type Offer } from '@arena/shared';
 import { useServerNow } from '../hooks/useServerNow';
 import { useChosenEventId } from './choice';
+import { isWithdrawn } from './events';
 import { savedCopies, type Copy } from './frame/saved-copies';
 
 export const eventOffers = savedCopies(listEventOffers, { keep: 6 });
@@ -27,5 +28,5 @@ export function useOffer(id: string): Copy<Offer> & { ended: boolean } {
   const data =
     copy.data ?? [...(listed?.own ?? []), ...(listed?.venueWide ?? [])].find((offer) => offer.id === id);
   const expired = data !== undefined && unexpired([data], now).length === 0;
-  return { ...copy, data, ended: expired || copy.failure?.kind === 'refused' };
+  return { ...copy, data, ended: expired || isWithdrawn(copy) };
 }

@@ -2,12 +2,10 @@ import {
   copyEvent,
   DAY_MS,
   eventLinkPath,
-  fromWallTime,
   getEventChecklist,
-  inZone,
   moveEvent,
   setEventState,
-  shiftInstant,
+  shiftOnClocks,
   type EventRecord,
 } from '@arena/shared';
 import { Button, Stack, Typography } from '@mui/material';
@@ -22,12 +20,6 @@ interface Props {
   event: EventRecord;
 }
 
-/** By the venue's clocks, which may change in between. */
-function aWeekLater({ startsAt, timeZone }: EventRecord): string | null {
-  const wall = inZone(startsAt, timeZone).slice(0, 16);
-  return fromWallTime(shiftInstant(`${wall}Z`, 7 * DAY_MS).slice(0, 16), timeZone);
-}
-
 function CopyButton({ event }: Props): ReactElement {
   const copy = useAction(copyEvent, 'Copied as a draft');
   const navigate = useNavigate();
@@ -37,7 +29,10 @@ function CopyButton({ event }: Props): ReactElement {
       title="Copy to another date"
       submitLabel="Make the copy"
       schema={copyEvent.body}
-      defaultValues={{ title: event.title, startsAt: aWeekLater(event) }}
+      defaultValues={{
+        title: event.title,
+        startsAt: shiftOnClocks(event.startsAt, 7 * DAY_MS, event.timeZone),
+      }}
       onSubmit={async (body) =>
         navigate(`/events/${(await copy.mutateAsync({ params: { id: event.id }, body })).id}`)
       }
@@ -64,8 +59,9 @@ function MoveButton({ event: { id, startsAt, version, timeZone } }: Props): Reac
       onSubmit={(values) => move.mutateAsync({ params: { id }, body: { ...values, version } })}
     >
       <Typography mb={1}>
-        Doors, the end, slots, offers and content move by as much as the start. Orders keep their codes, and
-        Home tells fans of the change. A quiz moves too, unless someone has played it.
+        Doors, the end, slots, offers, content, votes and the lightshow move by as much as the start. Orders
+        keep their codes, and Home tells fans of the change. A quiz or competition moves too, unless someone
+        has entered it.
       </Typography>
       <VenueTimeInput source="startsAt" label="New start" timeZone={timeZone} />
     </FormDialog>

@@ -1,17 +1,16 @@
-import { EVENT_TYPE_WORDS, type EventRecord, type EventType } from '@arena/shared';
-import { Alert } from '@mui/material';
+import type { EventRecord, EventType } from '@arena/shared';
 import type { ReactElement } from 'react';
 import { BooleanInput, SelectInput, TextInput, useRecordContext } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { FieldRow, Panel, PickByName, VenueTimeInput } from '../frame';
+import { FieldRow, Panel, PickByName } from '../frame';
 import { MediaInput } from '../offers/MediaInput';
 import { AccentInput } from './AccentInput';
 import { TYPE_CHOICES } from './event-words';
+import { EventTimes } from './EventTimes';
 
 export function EventFields(): ReactElement {
   const saved = useRecordContext<EventRecord>();
   const type: EventType = useWatch({ name: 'type' }) || 'concert';
-  const startsAt = useWatch({ name: 'startsAt' });
   return (
     <>
       <Panel title="Event">
@@ -23,18 +22,7 @@ export function EventFields(): ReactElement {
         </FieldRow>
         <TextInput source="description" multiline minRows={3} />
       </Panel>
-      <Panel title="Times">
-        <FieldRow>
-          <VenueTimeInput source="doorsAt" label="Doors" />
-          <VenueTimeInput source="startsAt" label={EVENT_TYPE_WORDS[type].start} />
-          <VenueTimeInput source="endsAt" label="Ends" />
-        </FieldRow>
-        {saved && startsAt !== saved.startsAt && (
-          <Alert severity="info">
-            Its slots, orders, offers and content will move by as much as the start does.
-          </Alert>
-        )}
-      </Panel>
+      <EventTimes type={type} />
       <Panel title="Look">
         <MediaInput
           source="artworkUrl"

@@ -6,9 +6,13 @@ import { useSearchParams } from 'react-router-dom';
 import { EventOutlets } from '../catalogue/EventOutlets';
 import { EventSlots } from '../catalogue/EventSlots';
 import { EventStock } from '../catalogue/EventStock';
+import { EventCompetitions } from '../contests/EventCompetitions';
+import { EventPolls } from '../contests/EventPolls';
 import { RecordForm } from '../frame';
+import { EventLightshow } from '../lightshow/EventLightshow';
 import { EventContent } from '../offers/EventContent';
 import { EventOffers } from '../offers/EventOffers';
+import { EventQuizzes } from '../quiz/QuizList';
 import { CancellationProgress } from './Cancellation';
 import { Checklist } from './Checklist';
 import { showStart, StateTag } from './event-words';
@@ -16,12 +20,22 @@ import { EventActions } from './EventActions';
 import { EventFields } from './EventFields';
 import { HomePreview } from './HomePreview';
 
+const Contests = ({ eventId }: { eventId: string }): ReactElement => (
+  <>
+    <EventQuizzes eventId={eventId} />
+    <EventCompetitions eventId={eventId} />
+    <EventPolls eventId={eventId} />
+  </>
+);
+
 const PARTS = [
   { name: 'offers', label: 'Offers', Part: EventOffers },
   { name: 'content', label: 'Content', Part: EventContent },
   { name: 'outlets', label: 'Outlets', Part: EventOutlets },
   { name: 'stock', label: 'Items and stock', Part: EventStock },
   { name: 'slots', label: 'Slots', Part: EventSlots },
+  { name: 'contests', label: 'Contests', Part: Contests },
+  { name: 'lightshow', label: 'Lightshow', Part: EventLightshow },
 ];
 
 function Subtitle(): ReactNode {

@@ -1,4 +1,11 @@
-import { EVENT_TYPE_WORDS, instant, MINUTE_MS, shiftInstant, type EventRecord, type EventType } from '@arena/shared';
+import {
+  EVENT_TYPE_WORDS,
+  instant,
+  MINUTE_MS,
+  shiftInstant,
+  type EventRecord,
+  type EventType,
+} from '@arena/shared';
 import { Alert } from '@mui/material';
 import { useEffect, type ReactElement } from 'react';
 import { useRecordContext } from 'react-admin';
@@ -34,7 +41,9 @@ export function EventTimes({ type }: { type: EventType }): ReactElement {
         <VenueTimeInput source="endsAt" label="Ends" />
       </FieldRow>
       {saved && startsAt !== saved.startsAt && (
-        <Alert severity="info">Saving moves the event, with its slots, orders and all that is timed to it.</Alert>
+        <Alert severity="info">
+          Saving moves the event, with its slots, orders and all that is timed to it.
+        </Alert>
       )}
     </Panel>
   );

@@ -9,7 +9,7 @@ export function MovedNotice({ event, nowMs }: { event: EventOutline; nowMs: numb
     <Notice
       tone="waiting"
       icon="calendar-outline"
-      text={`This event has moved from ${showDayAndClock(event.movedFrom)}. Any orders have moved with it.`}
+      text={`This event has moved from ${showDayAndClock(event.movedFrom)} to ${showDayAndClock(event.startsAt)}. Any orders have moved with it.`}
     />
   );
 }

@@ -3,15 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Column, ListRow, Pill, Section } from '..';
 import { useServerNow } from '../../hooks/useServerNow';
-import { openLink } from '../../navigation/actions';
 import { ExclusiveCards } from '../content/ExclusiveCards';
 import { EventRow } from '../events/EventRow';
 import { EventTicket } from '../events/EventTicket';
 import { OfferCards } from '../offers/OfferCards';
 import { PrizeBanners } from '../prizes/PrizeBanners';
+import { JoinIn } from './JoinIn';
 import { NightStub } from './NightStub';
 
 function NewsItems({ news }: Pick<Home, 'news'>): ReactNode {
+  const { navigate } = useNavigation();
   if (news.length === 0) return null;
   return (
     <Section label="Latest news">
@@ -20,7 +21,7 @@ function NewsItems({ news }: Pick<Home, 'news'>): ReactNode {
           key={id}
           title={title}
           detail={showDay(publishedAt)}
-          onPress={() => openLink(`news/${id}`)}
+          onPress={() => navigate('NewsArticle', { articleId: id })}
         />
       ))}
     </Section>
@@ -31,12 +32,13 @@ interface Props {
   home: Home;
   /** For an editor's preview of another time. */
   atMs?: number;
-  /** What belongs to this phone and this fan, which an editor's preview goes without. */
+  /** These two belong to this phone and this fan, so an editor's preview goes without them. */
+  tickets?: ReactNode;
   personal?: (isOn: boolean) => ReactNode;
 }
 
 /** Home's sections. Each is absent when it has nothing. */
-export function HomeContent({ home, atMs, personal }: Props): ReactNode {
+export function HomeContent({ home, atMs, tickets, personal }: Props): ReactNode {
   const { navigate } = useNavigation();
   const serverNow = useServerNow();
   const nowMs = atMs ?? serverNow;
@@ -49,6 +51,7 @@ export function HomeContent({ home, atMs, personal }: Props): ReactNode {
         event={event}
         nowMs={nowMs}
         compact={nightPhase(event, nowMs) !== 'before'}
+        lead={tickets}
         overlay={
           <Pill
             role="button"
@@ -67,8 +70,9 @@ export function HomeContent({ home, atMs, personal }: Props): ReactNode {
           <EventRow event={nextEvent} onPress={() => openEvent(nextEvent.id)} />
         </Section>
       )}
-      <PrizeBanners banners={home.banners} />
+      <PrizeBanners banners={home.banners} nowMs={atMs} />
       <OfferCards offers={home.offers} nowMs={atMs} />
+      {event.status !== 'cancelled' && <JoinIn home={home} />}
       <ExclusiveCards exclusives={home.exclusives} nowMs={atMs} />
       <NewsItems news={home.news} />
       {isOn && (

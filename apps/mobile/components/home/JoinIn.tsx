@@ -17,7 +17,13 @@ const WAYS: Way[] = [
   { screen: 'Competitions', icon: 'trophy', title: 'Competitions', hint: 'Enter for free' },
   { screen: 'Votes', icon: 'stats-chart', title: 'Votes', hint: 'Have your say', needs: 'hasPoll' },
   { screen: 'PhotoWall', icon: 'camera', title: 'Photo Wall', hint: 'Share a selfie' },
-  { screen: 'Lightshow', icon: 'flashlight', title: 'Lightshow', hint: 'Light the place up', needs: 'hasLightshow' },
+  {
+    screen: 'Lightshow',
+    icon: 'flashlight',
+    title: 'Lightshow',
+    hint: 'Light the place up',
+    needs: 'hasLightshow',
+  },
 ];
 
 /** Two tiles fit across the smallest phone, and one with larger text. */

@@ -1,36 +1,11 @@
-import { countdownParts, nextOrderBy, nightPhase, showOrderBy, type Home } from '@arena/shared';
+import { nextOrderBy, nightPhase, showOrderBy, type Home } from '@arena/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Column, Row } from '..';
+import { AppText, Button, Column } from '..';
 import { useServerNow } from '../../hooks/useServerNow';
 import { openTab } from '../../navigation/actions';
-import { gap } from '../../theme';
+import { Countdown } from '../events/Countdown';
 import { MovedNotice } from '../events/EventNotices';
-
-function Countdown({ remainingMs }: { remainingMs: number }): ReactNode {
-  const parts = countdownParts(remainingMs);
-  const spoken = parts.map(({ value, unit }) => `${value} ${unit}`).join(', ');
-  return (
-    <Column accessible role="timer" aria-label={`Doors open in ${spoken}`} space="hair">
-      <AppText variant="label" centred>
-        Doors open in
-      </AppText>
-      <Row style={styles.figures}>
-        {parts.map(({ value, unit }, place) => (
-          <View key={place} style={styles.figure}>
-            <AppText variant="hero" ink="accent" centred>
-              {String(value).padStart(2, '0')}
-            </AppText>
-            <AppText variant="small" centred>
-              {unit}
-            </AppText>
-          </View>
-        ))}
-      </Row>
-    </Column>
-  );
-}
 
 const Headline = ({ children }: { children: string }): ReactNode => (
   <AppText variant="heading" centred>
@@ -58,7 +33,12 @@ export function NightStub({ home: { event, orderBy }, atMs }: { home: Home; atMs
       return (
         <>
           <MovedNotice event={event} nowMs={nowMs} />
-          <Countdown remainingMs={Date.parse(event.doorsAt) - nowMs} />
+          <Column space="hair">
+            <AppText variant="label" centred>
+              Doors open in
+            </AppText>
+            <Countdown remainingMs={Date.parse(event.doorsAt) - nowMs} />
+          </Column>
           {deadline ? order('Order ahead') : <Aside>Ordering ahead is not open for this event.</Aside>}
         </>
       );
@@ -94,8 +74,3 @@ export function NightStub({ home: { event, orderBy }, atMs }: { home: Home; atMs
       );
   }
 }
-
-const styles = StyleSheet.create({
-  figures: { justifyContent: 'center', marginBottom: gap.hair },
-  figure: { minWidth: 68 },
-});

@@ -49,14 +49,20 @@ function Banner({ banner, now }: { banner: HomeBanner; now: number }): ReactNode
   );
 }
 
+interface Props {
+  banners: HomeBanner[];
+  /** For a preview of another time. */
+  nowMs?: number;
+}
+
 /** Draws nothing when there is nothing to enter. */
-export function PrizeBanners({ banners }: { banners: HomeBanner[] }): ReactNode {
-  const now = useServerNow();
+export function PrizeBanners({ banners, nowMs }: Props): ReactNode {
+  const serverNow = useServerNow();
   if (banners.length === 0) return null;
   return (
     <Column>
       {banners.map((banner) => (
-        <Banner key={banner.id} banner={banner} now={now} />
+        <Banner key={banner.id} banner={banner} now={nowMs ?? serverNow} />
       ))}
     </Column>
   );

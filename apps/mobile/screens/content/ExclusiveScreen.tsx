@@ -1,31 +1,29 @@
 import type { Exclusive } from '@arena/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, Loaded, NothingHere, Screen } from '../../components';
+import { AppText, Column, Loaded, Screen } from '../../components';
 import { Cover } from '../../components/content/Cover';
 import { EventAccent } from '../../components/content/EventAccent';
 import { ReleaseCountdown } from '../../components/content/ReleaseCountdown';
 import { RichText } from '../../components/content/RichText';
 import { VideoPlayer } from '../../components/content/VideoPlayer';
 import { WholePicture } from '../../components/content/WholePicture';
+import { BackToHome } from '../../components/home/BackToHome';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import { openTab } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
+import { isWithdrawn } from '../../stores/events';
 import { useExclusive } from '../../stores/exclusives';
 import { corner } from '../../theme';
 
 export function ExclusiveScreen({ route }: ScreenProps<'Exclusive'>): ReactNode {
   const copy = useExclusive(route.params.contentId);
-  if (!copy.data && copy.failure?.kind === 'refused') {
+  if (isWithdrawn(copy)) {
     return (
-      <Screen>
-        <NothingHere
-          icon="eye-off-outline"
-          title="This is not available"
-          message="It may have been taken down. Home has the latest for your event."
-          action={{ label: 'Go to Home', onPress: () => openTab('Home') }}
-        />
-      </Screen>
+      <BackToHome
+        icon="eye-off-outline"
+        title="This is not available"
+        message="It may have been taken down. Home has the latest for your event."
+      />
     );
   }
   return (

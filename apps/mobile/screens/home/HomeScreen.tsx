@@ -13,6 +13,7 @@ import { AccentContext } from '../../theme';
 
 function ChosenHome({ eventId, onChoose }: { eventId: string; onChoose: () => void }): ReactNode {
   const copy = homes.useCopy({ params: { eventId } }, { everyMs: MINUTE_MS });
+  const tickets = <LiveTickets eventId={eventId} />;
   if (isWithdrawn(copy))
     return (
       <Screen title="Home">
@@ -22,15 +23,16 @@ function ChosenHome({ eventId, onChoose }: { eventId: string; onChoose: () => vo
   if (!copy.data)
     return (
       <Screen title="Home" action={<Button kind="quiet" compact label="Change event" onPress={onChoose} />}>
+        {tickets}
         <Loaded copy={copy}>{() => null}</Loaded>
       </Screen>
     );
   return (
     <AccentContext value={readableAccent(copy.data.event.accent)}>
       <Screen onRefresh={copy.refresh}>
-        <LiveTickets eventId={eventId} />
         <HomeContent
           home={copy.data}
+          tickets={tickets}
           personal={(isOn) => (
             <>
               <StaleNotice copy={copy} />

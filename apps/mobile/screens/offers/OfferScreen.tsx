@@ -9,7 +9,6 @@ import {
   Column,
   Icon,
   Loaded,
-  NothingHere,
   Notice,
   Row,
   Screen,
@@ -19,6 +18,7 @@ import {
 import { EventAccent } from '../../components/content/EventAccent';
 import { RichText } from '../../components/content/RichText';
 import { OfferPicture } from '../../components/offers/OfferPicture';
+import { BackToHome } from '../../components/home/BackToHome';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { openTab } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
@@ -35,14 +35,11 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>): ReactNode {
   const isUsedUp = useProfile()?.usedUpOfferIds.includes(offerId);
   if (copy.ended) {
     return (
-      <Screen>
-        <NothingHere
-          icon="pricetags-outline"
-          title="This offer is not running"
-          message="It has ended, or has not started yet. Home has the latest offers."
-          action={{ label: 'Go to Home', onPress: () => openTab('Home') }}
-        />
-      </Screen>
+      <BackToHome
+        icon="pricetags-outline"
+        title="This offer is not running"
+        message="It has ended, or has not started yet. Home has the latest offers."
+      />
     );
   }
   const whyNot = isUsedUp

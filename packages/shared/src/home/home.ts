@@ -26,6 +26,8 @@ export const homeSchema = z.object({
   exclusives: z.array(exclusiveCardSchema),
   /** The venue's latest three. */
   news: z.array(z.object({ id: uuid, title: z.string(), publishedAt: venueTime })),
+  hasPoll: z.boolean(),
+  hasLightshow: z.boolean(),
   /** What the venue has on after this, or after now if that is later. */
   nextEvent: eventOutlineSchema.nullable(),
 });

@@ -3,8 +3,11 @@ import { sql } from 'kysely';
 import type { Actor } from '../accounts/sessions';
 import { nowInstant, type Arena } from '../arena';
 import { recordChange } from '../audit/record-change';
+import { shiftCompetitions } from '../competitions';
 import { shiftContent } from '../content';
+import { shiftCues } from '../lightshow';
 import { shiftOffers } from '../offers';
+import { shiftPolls } from '../polls';
 import { shiftQuizzes } from '../quiz/move-quizzes';
 import { badField } from '../refusal';
 import { topics } from '../watching';
@@ -35,6 +38,9 @@ export async function carryAlong(
   await shiftOffers(tx, eventId, shift);
   await shiftQuizzes(tx, eventId, shift);
   await shiftContent(tx, eventId, shift);
+  await shiftCompetitions(tx, eventId, shiftMs);
+  await shiftPolls(tx, eventId, shiftMs);
+  await shiftCues(tx, eventId, shiftMs);
   tx.changes.announce(topics.timetable);
   // No fan has seen a draft's date.
   if (event.status === 'draft') return null;

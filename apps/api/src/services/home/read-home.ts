@@ -10,9 +10,12 @@ import {
   type OrderBy,
 } from '@arena/shared';
 import type { Arena } from '../arena';
+import { latestNews } from '../articles';
 import { exclusiveCards } from '../content';
 import { asArenaEvent, eventRows, findEvent, findPublicEvent, type EventRow } from '../events/listing';
+import { hasLightshow } from '../lightshow';
 import { offerCards } from '../offers';
+import { hasPoll } from '../polls';
 import { prizeBanners } from '../prizes/banners';
 import { briefCache } from '../watching';
 import { fitHome } from './fit-home';
@@ -65,14 +68,27 @@ async function eventAfter(arena: Arena, event: EventRow, atMs: number): Promise<
 
 async function homeAt(arena: Arena, event: EventRow, atMs: number): Promise<Home> {
   const isOn = event.status !== 'cancelled';
-  const [nextEvent, orderBy, banners, offers, exclusives] = await Promise.all([
+  const [nextEvent, news, orderBy, banners, offers, exclusives, poll, lightshow] = await Promise.all([
     eventAfter(arena, event, atMs),
+    latestNews(arena, event.venueId, atMs),
     isOn ? orderByTimes(arena, event, atMs) : [],
     isOn ? prizeBanners(arena, event.id, atMs) : [],
     isOn ? offerCards(arena, { venueId: event.venueId, eventId: event.id }, atMs) : [],
     isOn ? exclusiveCards(arena, event.id, atMs) : [],
+    isOn && hasPoll(arena, event.id),
+    isOn && event.endsAt > toInstant(atMs) && hasLightshow(arena, event.id),
   ]);
-  return fitHome({ event: outline(event), orderBy, banners, offers, exclusives, news: [], nextEvent });
+  return fitHome({
+    event: outline(event),
+    orderBy,
+    banners,
+    offers,
+    exclusives,
+    news,
+    hasPoll: poll,
+    hasLightshow: lightshow,
+    nextEvent,
+  });
 }
 
 /** The same for every fan, so a full arena shares one answer. */
