@@ -1,16 +1,17 @@
-import { getProfile, listVenues, MINUTE_MS, placeCheckout } from '@arena/shared';
+import { getProfile, listVenues, MINUTE_MS, placeCheckout, watchOrders } from '@arena/shared';
 import { expect, test, vi } from 'vitest';
 import { MOST_AT_WORK, REQUESTS_PER_MINUTE } from '../src/http/crowd-control';
 import { readMenu } from '../src/services/shop/menu';
 import { refusalOf, useArena } from './support/harness';
+import { openBar } from './support/lane';
 import { makeNight } from './support/night';
-import { checkOut, pay, requestFor } from './support/ordering';
+import { checkOut, pay, requestFor, reread } from './support/ordering';
 
 const METRICS_TOKEN = 'a-long-enough-metrics-token';
 const t = useArena({ ARENA_METRICS_TOKEN: METRICS_TOKEN });
 
-test('an overloaded server says when to come back, still takes a payment, and the client backs off', async () => {
-  const [night, payer, latecomer] = [await makeNight(t), await t.person(), await t.person()];
+test('an overloaded server says when to come back, still serves lanes and payments, and the client backs off', async () => {
+  const [{ night, priya }, payer, latecomer] = [await openBar(t), await t.person(), await t.person()];
   const checkout = await checkOut(t, payer, night, [night.drink]);
   const body = await requestFor(t, latecomer, night, [night.drink]);
 
@@ -32,8 +33,14 @@ test('an overloaded server says when to come back, still takes a payment, and th
   const turnedAway = await Promise.race(crowd);
   expect([turnedAway.status, turnedAway.headers.get('retry-after')]).toEqual([503, '2']);
 
+  expect((await fetch(`${t.url}/api/venues?seen=only-held-polls-are-let-through`)).status).toBe(503);
+
   const patient = latecomer.call(placeCheckout, { body });
   expect(await pay(t, checkout)).toMatchObject({ state: 'paid' });
+  const [queued] = (await priya.refresh()).orders;
+  expect(await priya.act('ready', queued)).toMatchObject({ outcome: 'done' });
+  expect((await reread(payer, checkout)).orders[0].state).toBe('ready');
+  expect((await payer.call(watchOrders, { query: { seen: 'earlier' } })).value[0].state).toBe('ready');
   await vi.waitFor(
     async () => expect(await metrics(METRICS_TOKEN)).toContain('route="/api/checkouts",status="503"'),
     10_000,

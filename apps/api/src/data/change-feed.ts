@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { CONNECTION_CHECKS } from './server-pool';
 
 /** Tells listeners that something may have changed. Topics are short, and have no spaces. */
 export interface ChangeFeed {
@@ -33,15 +34,17 @@ export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
     const topics = [...outbox];
     outbox.clear();
     while (topics.length > 0) {
+      const notice = topics.splice(0, TOPICS_PER_NOTICE);
+      // If the link breaks under it, it goes again with the next.
       link
-        .query('select pg_notify($1, $2)', [CHANNEL, topics.splice(0, TOPICS_PER_NOTICE).join(' ')])
-        .catch(() => {});
+        .query('select pg_notify($1, $2)', [CHANNEL, notice.join(' ')])
+        .catch(() => notice.forEach((topic) => outbox.add(topic)));
     }
   }
 
   async function connect(): Promise<void> {
     if (feed.closed) return;
-    const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    const client = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_CHECKS });
     client.on('error', () => {});
     try {
       await client.connect();

@@ -5,11 +5,18 @@ import { TYPE_PARSERS } from './type-parsers';
 
 const POOL_SIZE = 16;
 
+/** A database whose machine goes down closes no connections, and by default the system takes two hours to notice. */
+export const CONNECTION_CHECKS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 export function openServerPool(connectionString: string): PostgresPool {
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
-    connectionTimeoutMillis: 10_000,
+    ...CONNECTION_CHECKS,
     idleTimeoutMillis: 60_000,
     // Plans are kept while tables grow, so they must favour indexes from the start. No query is long enough for JIT to pay.
     options: '-c random_page_cost=1.1 -c jit=off',

@@ -28,6 +28,9 @@ function limitAccounts(clock: Clock): (request: FastifyRequest) => Refusal | und
   };
 }
 
+const isHeldPoll = ({ routeOptions, query }: FastifyRequest): boolean =>
+  Boolean(routeOptions.config.endpoint?.query?.shape.seen && (query as { seen?: string }).seen);
+
 /**
  * Turns away what the server cannot get to soon, before any of it is done. Urgent calls and held polls are not counted.
  * Each page or upload route has a count of its own, so slow uploads or a rush of sign-ins cannot stop ordering.
@@ -40,8 +43,7 @@ export function controlCrowd(app: FastifyInstance, clock: Clock): void {
   app.addHook('preHandler', (request, _reply, next) => {
     const { config, url = '' } = request.routeOptions;
     const refusal = overLimit(request);
-    if (refusal || config.urgent || (config.endpoint && (request.query as { seen?: string }).seen))
-      return next(refusal);
+    if (refusal || config.urgent || isHeldPoll(request)) return next(refusal);
     const kind = config.endpoint ? 'api' : url;
     const count = atWork.get(kind) ?? 0;
     if (count >= MOST_AT_WORK) {
