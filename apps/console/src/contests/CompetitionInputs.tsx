@@ -10,12 +10,17 @@ import { BLANK_OPTIONS, OptionsInput, useOptions } from './OptionsInput';
 
 const KINDS = choicesFrom({ question: 'A question', ticket_giveaway: 'A ticket giveaway (home games only)' });
 
-export const NEW_COMPETITION = { kind: 'question', prizeKind: 'credit', winnersCount: 1 };
+export const NEW_COMPETITION = {
+  kind: 'question',
+  options: BLANK_OPTIONS,
+  prizeKind: 'credit',
+  winnersCount: 1,
+};
 
 function KindInput(): ReactElement {
-  const { setValue } = useFormContext<CompetitionInput>();
-  function fitToKind(kind: unknown): void {
-    const isGiveaway = kind === 'ticket_giveaway';
+  const { getValues, setValue } = useFormContext<CompetitionInput>();
+  function fitToKind(): void {
+    const isGiveaway = getValues('kind') === 'ticket_giveaway';
     setValue('options', isGiveaway ? null : BLANK_OPTIONS);
     setValue('prizeKind', isGiveaway ? 'described' : 'credit');
   }

@@ -6,6 +6,7 @@ import {
   type CompetitionState,
   type Tone,
 } from '@arena/shared';
+import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { RecordList, RecordTable, Tag } from '../frame';
@@ -29,15 +30,22 @@ export function CompetitionTag({ competition }: { competition: CompetitionRecord
   return <Tag tone={tone}>{label}</Tag>;
 }
 
+const TitleAndPrize = ({ title, kind, winnersCount, ...prize }: CompetitionRecord): ReactElement => (
+  <>
+    {title}
+    <Typography variant="caption" component="p">
+      {COMPETITION_KINDS[kind]} · {winnersCount} × {showPrize(prize)}
+    </Typography>
+  </>
+);
+
 const Columns = ({ withEvent }: { withEvent?: boolean }): ReactElement => (
   <>
-    <Column source="title" />
+    <Column source="title" render={(competition) => <TitleAndPrize {...competition} />} />
     {withEvent && <Column source="eventTitle" label="Event" />}
-    <Column label="Kind" render={({ kind }) => COMPETITION_KINDS[kind]} />
     <Column label="State" render={(competition) => <CompetitionTag competition={competition} />} />
     <ClosesColumn />
     <Column label="Entries" align="right" render={({ entryCount }) => entryCount.toLocaleString('en-GB')} />
-    <Column label="Prize" render={(prize) => `${prize.winnersCount} × ${showPrize(prize)}`} />
   </>
 );
 

@@ -20,11 +20,12 @@ export function OptionsInput(): ReactElement {
   const change = (next: Draft['options']): void =>
     setValue('options', next, { shouldDirty: true, shouldValidate: isSubmitted });
   return (
-    <Stack mb={2}>
+    <Stack gap={0.5} mb={2}>
       {options.map((_, index) => (
-        <Stack key={index} direction="row" alignItems="baseline" gap={1}>
+        <Stack key={index} direction="row" alignItems="flex-start" gap={1}>
           <TextInput source={`options.${index}`} label={`Option ${index + 1}`} helperText={false} />
           <IconButton
+            sx={{ mt: 1.25 }}
             aria-label={`Remove option ${index + 1}`}
             disabled={options.length <= CHOICE_LIMITS.fewest}
             onClick={() => change(options.toSpliced(index, 1))}

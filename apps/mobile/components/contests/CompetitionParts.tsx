@@ -7,9 +7,13 @@ import {
   type OwnEntry,
 } from '@arena/shared';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, Column, FailureNotice, Notice, Ticket } from '..';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { submitEntry } from '../../stores/contests/competitions';
 import { useDraftChoice } from '../../stores/contests/drafts';
+import { useEventCopy } from '../../stores/events';
+import { EventArtwork } from '../events/EventArtwork';
 import { EntryOutcome } from '../prizes/EntryOutcome';
 import { SubmitButton, useSubmission } from './SubmitButton';
 
@@ -19,11 +23,15 @@ interface Props {
 }
 
 export function PrizeTicket({ competition, now }: Props): ReactNode {
-  const { eventTitle, title, opensAt, closesAt, draw } = competition;
+  const { eventId, eventTitle, title, question, opensAt, closesAt, draw } = competition;
+  const event = useEventCopy(eventId).data;
+  const width = useContentWidth();
   const upcoming = entryWindow(competition, now) === 'upcoming';
   const fact = (label: string, time: typeof opensAt) => ({ label, value: showClockOrDay(time, now) });
   return (
     <Ticket
+      // A question needs the room more than a picture does.
+      top={event && !question && <EventArtwork event={event} width={width} style={styles.artwork} />}
       eyebrow={eventTitle}
       title={title}
       facts={
@@ -97,3 +105,5 @@ export function EntryFooter({ competition, now, entered }: Props & { entered: bo
     />
   );
 }
+
+const styles = StyleSheet.create({ artwork: { aspectRatio: 2.4 } });

@@ -7,7 +7,7 @@ import { ForChosenEvent } from '../../components/contests/ForChosenEvent';
 import { SignedInOnly } from '../../components/prizes/SignedInOnly';
 import { useServerNow } from '../../hooks/useServerNow';
 import { competitionLists, ownEntries } from '../../stores/contests/competitions';
-import { eventCopies } from '../../stores/events';
+import { useEventCopy } from '../../stores/events';
 
 const EMPTY = {
   icon: 'gift-outline',
@@ -20,7 +20,7 @@ function EventCompetitions({ eventId }: { eventId: string }): ReactNode {
   const input = { params: { eventId } };
   const copy = competitionLists.useCopy(input);
   const entries = ownEntries.useCopy({});
-  const event = eventCopies.useSaved(input);
+  const event = useEventCopy(eventId).data;
   const now = useServerNow();
   const { navigate } = useNavigation();
   const active = copy.data?.filter((competition) => entryWindow(competition, now) !== 'closed') ?? [];
