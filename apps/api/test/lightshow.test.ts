@@ -69,7 +69,11 @@ test('cues that flash too quickly together, or overwrite another editor’s, are
     status: 400,
     fields: { 'cues.3.durationMs': expect.stringContaining('Cue 4 makes more than 3 flashes') },
   });
-  const saves = await Promise.allSettled([1, 2, 3, 4].map(() => show.save([CUES[1]], 1)));
+  // A refused round first opens the connections, so that the second is truly simultaneous.
+  const saveTogether = (version: number) =>
+    Promise.allSettled([1, 2, 3, 4].map(() => show.save([CUES[1]], version)));
+  await saveTogether(0);
+  const saves = await saveTogether(1);
   expect(saves.map(({ reason }) => reason?.code ?? 'saved').sort()).toEqual([
     ...Array(3).fill('changed_meanwhile'),
     'saved',
