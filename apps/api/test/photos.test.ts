@@ -21,6 +21,7 @@ import {
   smallCopyOf,
   toInstant,
 } from '@arena/shared';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { mediaFolder, scratchFolder } from '../src/services/media/files';
@@ -182,13 +183,24 @@ describe('posting', () => {
     expect((await post(fan, JPEG, query)).state).toBe('pending');
   });
 
-  test('a person has ten photos an event, even when they arrive together', async () => {
-    for (let count = 1; count < PHOTO_LIMITS.perEvent; count++) await post();
-    const rush = await Promise.allSettled(Array.from({ length: serverUrl ? 24 : 3 }, () => post()));
-    expect(rush.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+  test('a person has ten photos for each event', async () => {
+    for (let count = 0; count < PHOTO_LIMITS.perEvent; count++) await post();
     expect((await refusalOf(post())).code).toBe('too_many_photos');
     await post(fan, JPEG, { eventId: (await makeNight(t)).event.id });
     await post(other);
+  });
+
+  test.runIf(serverUrl)('two uploads at once cannot both take the last place', async () => {
+    for (let count = 1; count < PHOTO_LIMITS.perEvent; count++) await post();
+    const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    let rush;
+    // Holding the event stops each upload just short of its insert.
+    await t.db.transaction().execute(async (tx) => {
+      await tx.selectFrom('events').where('id', '=', eventId).select('id').forUpdate().execute();
+      rush = Promise.allSettled([post(), post()]);
+      await expect.poll(async () => (await blocked.execute(t.db)).rows, { timeout: 20_000 }).toHaveLength(2);
+    });
+    expect((await rush).map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 });
 

@@ -1,3 +1,9 @@
+import PhotosIcon from '@mui/icons-material/PhotoLibraryOutlined';
+import { lazy } from 'react';
 import type { ConsoleArea } from '../frame';
 
-export const photosArea: ConsoleArea = { resources: [], pages: [], menu: [] };
+export const photosArea: ConsoleArea = {
+  resources: [],
+  pages: [{ path: '/photos', page: lazy(() => import('./ModerationPage')) }],
+  menu: [{ group: 'Tonight', label: 'Photo Wall', to: '/photos', icon: PhotosIcon }],
+};
