@@ -27,19 +27,25 @@ export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
   const outbox = new Set<string>();
   let link: pg.Client | null = null;
   let flushTimer: NodeJS.Timeout | null = null;
+  let sending = Promise.resolve();
 
-  function flush(): void {
-    flushTimer = null;
-    if (!link) return;
+  async function sendOutbox(): Promise<void> {
+    if (!link || outbox.size === 0) return;
     const topics = [...outbox];
     outbox.clear();
-    while (topics.length > 0) {
-      const notice = topics.splice(0, TOPICS_PER_NOTICE);
-      // If the link breaks under it, it goes again with the next.
-      link
-        .query('select pg_notify($1, $2)', [CHANNEL, notice.join(' ')])
-        .catch(() => notice.forEach((topic) => outbox.add(topic)));
-    }
+    const notices = Array.from({ length: Math.ceil(topics.length / TOPICS_PER_NOTICE) }, (_, index) =>
+      topics.slice(index * TOPICS_PER_NOTICE, (index + 1) * TOPICS_PER_NOTICE).join(' '),
+    );
+    await link
+      .query('select pg_notify($1, notice) from unnest($2::text[]) as notice', [CHANNEL, notices])
+      // If the link broke under them, they go once it is back.
+      .catch(() => topics.forEach((topic) => outbox.add(topic)));
+  }
+
+  /** A connection takes one query at a time. */
+  function flush(): Promise<void> {
+    flushTimer = null;
+    return (sending = sending.then(sendOutbox));
   }
 
   async function connect(): Promise<void> {
@@ -57,7 +63,7 @@ export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
         client.once('end', ended);
         if (feed.closed) return ended(null);
         link = client;
-        flush();
+        void flush();
         // Whatever was announced while the link was down is unknown.
         wakeAll();
       });
@@ -86,8 +92,7 @@ export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
       if (feed.closed) return;
       feed.closed = true;
       wakeAll();
-      flush();
-      await link?.query('select 1').catch(() => {});
+      await flush();
       await link?.end();
     },
   };

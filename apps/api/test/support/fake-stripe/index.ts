@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
@@ -31,6 +31,7 @@ export async function startFakeStripe() {
   const stored = new Map<string, { request: string; reply: Reply | 'in_use' }>();
   const queued: { operation: Operation; fault: Fault }[] = [];
   const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
 
   const fake = {
     account: new Account((type, object) => {
