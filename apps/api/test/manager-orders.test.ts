@@ -184,6 +184,8 @@ test('a failed refund is listed until a retry returns it, and so is a payment fo
   expect(unsettled).toMatchObject([
     { orderCode: spilt.orderCode, state: 'failed', buyerEmail: spilt.fan.email },
   ]);
+  for (const q of [spilt.orderCode.toLowerCase(), spilt.fan.email])
+    expect(await list({ q })).toEqual(unsettled);
   expect((await glance()).failedRefunds).toBe(1);
   await editor.call(retryFailedRefund, { params: { id: unsettled[0].id } });
   expect(await list({ unsettled: 'true' })).toEqual([]);

@@ -176,3 +176,16 @@ describe('credit', () => {
     expect(await creditOf(t, fan)).toBe(0);
   });
 });
+
+test('the log is searched by its words, by who acted and by whom it concerns', async () => {
+  const [editor, fan] = [await t.person('editor'), await t.person()];
+  const rename = ({ id }, displayName) =>
+    t.db.updateTable('users').set({ displayName }).where('id', '=', id).execute();
+  await Promise.all([rename(editor, 'Duty Manager'), rename(fan, 'Block 114')]);
+  const body = { direction: 'grant', amountPence: 250, reason: '100% soaked', idempotencyKey: randomUUID() };
+  await editor.call(changeCredit, { params: { id: fan.id }, body });
+  const search = async (q) => (await editor.call(listAuditEntries, { query: { q } })).data;
+  for (const q of ['0% SOAK', 'uty man', 'block 11'])
+    expect(await search(q)).toMatchObject([{ subjectId: fan.id }]);
+  expect(await search('1% soaked')).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import type { AuditEntry } from '@arena/shared';
+import { LIMITS, type AuditEntry } from '@arena/shared';
 import { sql } from 'kysely';
 import { containing, recordKeeper } from '../records/record-keeper';
 
@@ -15,8 +15,15 @@ export const { list: auditLog } = recordKeeper<'auditEntries', object, AuditEntr
       .select(['actor.displayName as actorName', 'person.displayName as personName'])
       .select(sql<boolean>`o.id is not null`.as('isOrder'))
       .$narrowType<Pick<AuditEntry, 'action'>>(),
-  search(words) {
-    const named = sql`any(array(select id from users where display_name ilike ${containing(words)}))`;
+  async search(words, { db }) {
+    // Found first, so that the planner sees how few they are and does not read the whole log.
+    const people = await db
+      .selectFrom('users')
+      .select('id')
+      .where('displayName', 'ilike', containing(words))
+      .limit(LIMITS.listLength)
+      .execute();
+    const named = sql`any(${people.map(({ id }) => id)}::uuid[])`;
     return sql`(summary ilike ${containing(words)} or actor_id = ${named} or subject_id = ${named})`;
   },
   sort: ['seq'],

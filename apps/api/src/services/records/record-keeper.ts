@@ -31,7 +31,7 @@ export interface RecordRules<Table extends keyof Tables, Input, Shown> {
   /** Every column that the console sees. The list filters, searches and sorts by these names. */
   select(arena: Arena): SelectQueryBuilder<any, any, Shown>; // eslint-disable-line @typescript-eslint/no-explicit-any
   /** The columns to look in for typed words, or a condition of its own for a list that is too long to read through. */
-  search: (keyof Shown & string)[] | ((words: string) => Expression<boolean>);
+  search: (keyof Shown & string)[] | ((words: string, arena: Arena) => Promise<Expression<boolean>>);
   /** The columns that may be sorted by. The first is the default. */
   sort: [keyof Shown & string, ...(keyof Shown & string)[]];
   /** Hide the row when something refers to it, in place of refusing to delete it. `select` must include `retired`. */
@@ -65,13 +65,13 @@ export function recordKeeper<Table extends keyof Tables, Input extends object, S
   const records = (arena: Arena) =>
     anyTables(arena).selectFrom(rules.select(arena).as('record') as unknown as string);
 
-  const matches = (words: string): Expression<boolean> =>
+  const matches = async (arena: Arena, words: string): Promise<Expression<boolean>> =>
     Array.isArray(rules.search)
       ? sql`(${sql.join(
           rules.search.map((column) => sql`${sql.ref(column)} ilike ${containing(words)}`),
           sql` or `,
         )})`
-      : rules.search(words);
+      : rules.search(words, arena);
 
   const read = async (arena: Arena, id: string): Promise<Shown> =>
     found(await records(arena).selectAll().where('id', '=', id).executeTakeFirst(), rules.noun) as Shown;
@@ -119,7 +119,7 @@ export function recordKeeper<Table extends keyof Tables, Input extends object, S
       for (const [column, value] of Object.entries(filters)) {
         if (value !== undefined) matching = matching.where(column, '=', value);
       }
-      if (q) matching = matching.where(matches(q));
+      if (q) matching = matching.where(await matches(arena, q));
       const total = await countListed(arena, matching.select('id'));
       const direction = order === 'ASC' ? 'asc' : 'desc';
       const data = await matching

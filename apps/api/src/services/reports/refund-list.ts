@@ -28,7 +28,7 @@ export const { list: refundList } = recordKeeper<'refunds', object, RefundRow>({
         sql<boolean>`r.order_id is null`.as('withoutOrder'),
       ])
       .$narrowType<Pick<RefundRow, 'eventTitle' | 'timeZone'>>(),
-  search: (words) =>
+  search: async (words) =>
     sql`checkout_id = any(array(select o.checkout_id from orders o where ${matchesWords(words)}))`,
   sort: ['createdAt'],
 });
