@@ -32,6 +32,11 @@ const environmentSchema = z
       .optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     ARENA_MAIL_FROM: z.string().optional(),
+    /** Where fixtures and the league table are fetched from, in the format of docs/hockey.md. */
+    ARENA_HOCKEY_URL: z
+      .url({ protocol: /^https?$/ })
+      .refine((url) => !/^\w+:\/\/[^/?#]*@/.test(url), 'cannot hold a user name or password')
+      .optional(),
   })
   .superRefine((env, context) => {
     const need = (names: (keyof typeof env)[], reason: string): void => {
@@ -68,11 +73,19 @@ export type Settings = z.output<typeof environmentSchema> & { demo: boolean };
 /** Something that the operator must put right. The command line prints it without a stack. */
 export class SetupProblem extends Error {}
 
-/** The demo keeps to its own subfolder, and can reach no real database, processor or mail server. */
+/** The demo keeps to its own subfolder, and can reach no real database, processor, mail server or hockey source. */
 export function readSettings(env: Record<string, string | undefined>, { demo = false } = {}): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const parsed = environmentSchema.safeParse(
-    demo ? { ...given, DATABASE_URL: undefined, SMTP_URL: undefined, ARENA_PAYMENTS: 'sandbox' } : given,
+    demo
+      ? {
+          ...given,
+          DATABASE_URL: undefined,
+          SMTP_URL: undefined,
+          ARENA_HOCKEY_URL: undefined,
+          ARENA_PAYMENTS: 'sandbox',
+        }
+      : given,
   );
   if (!parsed.success) {
     const problems = parsed.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);

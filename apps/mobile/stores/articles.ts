@@ -4,7 +4,7 @@ import { isWithdrawn } from './events';
 import { savedCopies, type Copy } from './frame/saved-copies';
 
 export const discoverLists = savedCopies(listDiscover, { keep: 2 });
-export const newsPages = savedCopies(listNews, { keep: 50 });
+export const newsPages = savedCopies(listNews, { keep: 4 });
 const articles = savedCopies(getArticle, { keep: 20 });
 
 /** A Discover article opens at once, and with no signal, because the saved list holds the whole of it. */

@@ -1,4 +1,6 @@
+import { discoverLists } from './articles';
 import { eventCopies, eventLists, venueCopies } from './events';
+import { fetchMapAhead } from './map';
 import { menus } from './menu';
 import { eventOffers } from './offers';
 
@@ -14,6 +16,8 @@ const NEEDS: ((night: Night) => Promise<unknown>)[] = [
   ({ eventId }) => eventOffers.refresh({ params: { eventId } }),
   () => venueCopies.refresh({}),
   ({ venueId }) => eventLists.refresh({ params: { venueId } }),
+  ({ venueId }) => discoverLists.refresh({ params: { venueId } }),
+  ({ venueId }) => fetchMapAhead(venueId),
 ];
 
 /** Resolves to whether all of it arrived. */

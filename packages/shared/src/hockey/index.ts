@@ -1,1 +1,2 @@
-export {};
+export * from './league';
+export * from './staff';

@@ -1,0 +1,2 @@
+// react-native-maps does not load in a browser.
+export const StreetMap = (): null => null;
