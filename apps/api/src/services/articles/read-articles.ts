@@ -33,13 +33,20 @@ const newsAt = (arena: Arena, venueId: string, atMs?: number) =>
     .orderBy('publishedAt', 'desc')
     .orderBy('articles.id');
 
+/** From the first paragraph with any words, since a picture may come before it. */
+const openingOf = (body: string): string =>
+  body
+    .split(/\n\s*\n/, 3)
+    .map((paragraph) => openingWords(paragraph, openingLength))
+    .find(Boolean) ?? '';
+
 const asArticle = ({
   timeZone,
   version,
   ...row
 }: Selectable<Tables['articles']> & { timeZone: string }): Article => ({
   ...row,
-  opening: openingWords(row.body.slice(0, 10 * openingLength), openingLength),
+  opening: openingOf(row.body),
   publishedAt: inZone(row.publishedAt, timeZone),
 });
 

@@ -18,10 +18,10 @@ async function readStored({ db }: Arena) {
     .orderBy('rank')
     .orderBy('team')
     .execute();
-  const names = [
-    ...table.map(({ team }) => team),
-    ...fixtures.flatMap((game) => [game.homeTeam, game.awayTeam]),
-  ];
+  const names =
+    fixtures.length > 0
+      ? fixtures.flatMap((game) => [game.homeTeam, game.awayTeam])
+      : table.map(({ team }) => team);
   const teams = [...new Set(names)].sort();
   // A team that has been renamed would otherwise leave fans with no fixtures at all.
   const team = teams.find((name) => isSameTeam(name, league.team)) ?? null;
@@ -67,7 +67,7 @@ export async function readSetUp(arena: Arena): Promise<HockeySetUp> {
 
 export async function chooseTeam(arena: Arena, team: string | null): Promise<void> {
   if (team && !(await readStored(arena)).teams.includes(team))
-    throw badField('team', 'Choose a team from the fixtures or the table.');
+    throw badField('team', 'Choose one of the league’s teams.');
   await arena.db.updateTable('league').set({ team }).execute();
   arena.changes.announce(topics.edited);
 }
