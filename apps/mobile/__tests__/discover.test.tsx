@@ -10,6 +10,12 @@ import { CONCERT, fixedId, inMinutes } from '../stand-in/fixtures';
 import { fetchNightNeeds } from '../stores/night-needs';
 import { noSignal, openApp } from './support/open-app';
 
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: {} },
+}));
+
 const PATIENTLY = { timeout: 20_000 };
 const NIGHT = { venueId: CONCERT.venueId, eventId: CONCERT.id };
 
@@ -82,9 +88,7 @@ describe('the map', () => {
 
   test('with a key, it marks the venue on Google’s tiles', async () => {
     const keys = { androidGoogleMapsApiKey: 'key', iosGoogleMapsApiKey: 'key' };
-    jest
-      .spyOn(Constants, 'expoConfig', 'get')
-      .mockReturnValue({ plugins: ['expo-font', ['react-native-maps', keys]] });
+    jest.replaceProperty(Constants, 'expoConfig', { plugins: ['expo-font', ['react-native-maps', keys]] });
     await openApp('getting-here');
     await expectText('1 Anvil Street');
     expect(screen.UNSAFE_getByType('MapView').props.provider).toBe('google');

@@ -31,8 +31,9 @@ function placeColumns(columns: Record<string, Column>, { header, rows }: Table):
 
 /** The row, or why it cannot be used. */
 function readRow<Row>(layout: Layout<Row>, columns: Placed[], cells: string[]): Row | string {
+  const columnOf = (field: unknown): Placed => columns.find((column) => column.field === field)!;
   function describe(field: unknown, message: string): string {
-    const { name, index } = columns.find((column) => column.field === field)!;
+    const { name, index } = columnOf(field);
     return cells[index] ? `${name} is “${cells[index].slice(0, 70)}”. ${message}` : `${name} is empty.`;
   }
   const draft: Record<string, unknown> = {};
@@ -47,7 +48,7 @@ function readRow<Row>(layout: Layout<Row>, columns: Placed[], cells: string[]): 
   const { data, error } = layout.schema.safeParse(draft);
   if (error) return describe(error.issues[0]!.path[0], error.issues[0]!.message);
   const fault = layout.rules.faultIn(data);
-  return fault ? describe(...fault) : data;
+  return fault ? `${columnOf(fault[0]).name}: ${fault[1]}` : data;
 }
 
 export function readRows<Row extends object>(
