@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import {
   articleRecords,
+  getLeague,
   getVenueMap,
   HOUR_MS,
+  importHockeyFile,
   listEvents,
   listVenues,
   mapPointRecords,
@@ -44,7 +46,6 @@ test('acceptance 10: in airplane mode the map and Discover open unvisited, and a
   await page.context().setOffline(true);
 
   await openTab(page, 'Discover');
-  await expect(shownText(page, /^You.re offline/)).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Bag policy/).click();
   await expect(shownText(page, 'Glass, cans and flasks')).toBeVisible();
@@ -52,6 +53,7 @@ test('acceptance 10: in airplane mode the map and Discover open unvisited, and a
 
   await button(page, /^Map/).click();
   await expect(page.getByRole('img', { name: 'Floor plan' })).toContainText('NORTH');
+  await expect(shownText(page, /^You.re offline/)).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Cash machine/).click();
   await expect(page.getByRole('dialog')).toContainText('Free to use');
@@ -127,7 +129,11 @@ test('an editor’s story and pin reach the phone, on the venue’s own plan and
   });
 });
 
-test('an editor uploads a table, mends the row that is named, and sees it saved', async ({ openConsole }) => {
+test('an editor uploads a table, mends the row that is named, and sees it saved', async ({
+  demo,
+  openConsole,
+}) => {
+  const { table } = await demo.guest.call(getLeague);
   const desk = await openConsole({ path: '#/hockey/table' });
   const chooseFile = (points: string) =>
     desk.locator('input[type=file]').setInputFiles({
@@ -144,6 +150,9 @@ test('an editor uploads a table, mends the row that is named, and sees it saved'
   await expect(desk.getByRole('dialog')).toBeHidden();
   await expect(desk.getByRole('row', { name: 'Calder Lightning 11 8 3 17' })).toBeVisible();
   await expectAccessible(desk);
+
+  const asItWas = [Object.keys(table.rows[0]), ...table.rows.map(Object.values)].join('\n');
+  await demo.editor.call(importHockeyFile, { body: { file: btoa(asItWas) } });
 });
 
 // The demo asks no source, so this one has a server of its own, whose clock it moves.
