@@ -67,7 +67,10 @@ test('an editor sets up a night, publishes, moves and cancels it, and a fan’s 
   await staff.getByRole('option', { name: demo.concert.venueName }).click();
   await staff.getByLabel('Starts').fill('2099-06-06T20:00');
   await expect(staff.getByLabel('Doors')).toHaveValue('2099-06-06T19:00');
+  await press(staff, 'Save');
+  await expect(staff.getByText('No ticket link')).toBeVisible();
   await staff.getByLabel('Ticket link').fill(`${demo.url}/health`);
+  await expect(staff.getByText('Save the details to publish')).toBeVisible();
   await press(staff, 'Save');
   await press(staff, 'Publish');
   await expect(staff.getByRole('dialog')).toContainText('No artwork');

@@ -1,14 +1,15 @@
 import { showEventKind, type EventInput, type EventRecord } from '@arena/shared';
 import { Box, Stack, Tab, Tabs } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useRecordContext } from 'react-admin';
+import { useFormState } from 'react-hook-form';
 import { useSearchParams } from 'react-router-dom';
 import { EventOutlets } from '../catalogue/EventOutlets';
 import { EventSlots } from '../catalogue/EventSlots';
 import { EventStock } from '../catalogue/EventStock';
 import { EventCompetitions } from '../contests/EventCompetitions';
 import { EventPolls } from '../contests/EventPolls';
-import { RecordForm } from '../frame';
+import { RecordForm, Tag } from '../frame';
 import { EventLightshow } from '../lightshow/EventLightshow';
 import { EventContent } from '../offers/EventContent';
 import { EventOffers } from '../offers/EventOffers';
@@ -87,16 +88,29 @@ const onlyHockeyIsAHomeGame = (values: EventInput): EventInput => ({
   isHomeGame: values.type === 'hockey' && values.isHomeGame,
 });
 
-export const EventPage = (): ReactElement => (
-  <RecordForm
-    stay
-    defaultValues={{ type: 'concert' }}
-    transform={onlyHockeyIsAHomeGame}
-    deleteWarning="Its slots, offers and content go with it. Any past orders are kept."
-    subtitle={<Subtitle />}
-    actions={<EventActions />}
-    around={(form, record) => <EventParts form={form} event={record as EventRecord} />}
-  >
-    <EventFields />
-  </RecordForm>
-);
+function ReportEdits({ to }: { to: (hasEdits: boolean) => void }): null {
+  const { isDirty } = useFormState();
+  useEffect(() => to(isDirty), [to, isDirty]);
+  return null;
+}
+
+export function EventPage(): ReactElement {
+  // Each action works on the saved event and then reloads the form, which would lose what had been typed.
+  const [hasEdits, setHasEdits] = useState(false);
+  return (
+    <RecordForm
+      stay
+      defaultValues={{ type: 'concert' }}
+      transform={onlyHockeyIsAHomeGame}
+      deleteWarning="Its slots, offers and content go with it. Any past orders are kept."
+      subtitle={<Subtitle />}
+      actions={
+        hasEdits ? <Tag tone="waiting">Save the details to publish, move or copy</Tag> : <EventActions />
+      }
+      around={(form, record) => <EventParts form={form} event={record as EventRecord} />}
+    >
+      <ReportEdits to={setHasEdits} />
+      <EventFields />
+    </RecordForm>
+  );
+}

@@ -43,6 +43,7 @@ export function HomeContent({ home, atMs, tickets, personal }: Props): ReactNode
   const serverNow = useServerNow();
   const nowMs = atMs ?? serverNow;
   const { event, nextEvent } = home;
+  const phase = nightPhase(event, nowMs);
   const isOn = isStillOn(event, nowMs);
   const openEvent = (eventId: string): void => navigate('EventDetail', { eventId });
   return (
@@ -50,7 +51,7 @@ export function HomeContent({ home, atMs, tickets, personal }: Props): ReactNode
       <EventTicket
         event={event}
         nowMs={nowMs}
-        compact={nightPhase(event, nowMs) !== 'before'}
+        compact={phase !== 'before'}
         lead={tickets}
         overlay={
           <Pill
@@ -70,9 +71,11 @@ export function HomeContent({ home, atMs, tickets, personal }: Props): ReactNode
           <EventRow event={nextEvent} onPress={() => openEvent(nextEvent.id)} />
         </Section>
       )}
+      {/* A vote or a lightshow does not wait, so on the night they come first. */}
+      {phase === 'during' && <JoinIn home={home} />}
       <PrizeBanners banners={home.banners} nowMs={atMs} />
       <OfferCards offers={home.offers} nowMs={atMs} />
-      {event.status !== 'cancelled' && <JoinIn home={home} />}
+      {(phase === 'before' || phase === 'after') && <JoinIn home={home} />}
       <ExclusiveCards exclusives={home.exclusives} nowMs={atMs} />
       <NewsItems news={home.news} />
       {isOn && (
