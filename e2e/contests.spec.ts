@@ -90,7 +90,7 @@ test('acceptance 7: a concert lists no ticket giveaway, and a home game does', a
   await press(page, 'Change event');
   await page.getByRole('button', { name: demo.homeGame.title }).first().click();
   await expect(shownText(page, 'Rinkside next time')).toBeVisible();
-  await page.goto('/app/competitions');
+  await press(page, /^Competitions/);
   await expect(shownText(page, /^Ticket giveaway/)).toBeVisible();
   await press(page, /^Rinkside next time/);
   await press(page, 'Confirm entry');

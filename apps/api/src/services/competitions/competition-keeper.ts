@@ -1,6 +1,5 @@
 import {
   competitionLinkPath,
-  competitionRecords,
   type CompetitionInput,
   type CompetitionKind,
   type CompetitionRecord,
@@ -88,8 +87,7 @@ export async function shiftCompetitions(tx: Arena, eventId: string, shiftMs: num
     .selectFrom('competitions')
     .where('eventId', '=', eventId)
     .where('frozen', '=', false);
-  for (const { id, version } of await unentered.select(['id', 'version']).forNoKeyUpdate().execute()) {
-    const input = competitionRecords.input.parse(await competitionKeeper.read(tx, id));
-    await competitionKeeper.update(tx, null, id, { ...shiftTimes(input, shiftMs), version });
+  for (const { id } of await unentered.select('id').forNoKeyUpdate().execute()) {
+    await competitionKeeper.update(tx, null, id, shiftTimes(await competitionKeeper.read(tx, id), shiftMs));
   }
 }
