@@ -46,12 +46,12 @@ export function PhotoCard({ photo, outcome, onDrawn, onDecide }: PhotoCardProps)
   // Both buttons stay where they are, so that a double click cannot land on the other.
   const verdictButton = (verdict: PhotoVerdict): ReactElement => (
     <Button
-      fullWidth
       size="small"
       variant="outlined"
       color={verdict === 'rejected' ? 'error' : 'primary'}
       disabled={state === 'deleted' || (state === verdict && !isReported) || action.isPending}
       onClick={() => action.mutate(verdict)}
+      sx={{ flex: 1, px: 0 }}
     >
       {BUTTONS[photo.state][verdict]}
     </Button>

@@ -5,5 +5,5 @@ import type { ConsoleArea } from '../frame';
 export const photosArea: ConsoleArea = {
   resources: [],
   pages: [{ path: '/photos', page: lazy(() => import('./ModerationPage')) }],
-  menu: [{ group: 'Tonight', label: 'Photo Wall', to: '/photos', icon: PhotosIcon }],
+  menu: [{ group: 'Fans', label: 'Photo Wall', to: '/photos', icon: PhotosIcon }],
 };

@@ -15,8 +15,9 @@ export const PORTRAIT: Size = { width: 3, height: 4 };
 /** The largest size of that shape which fits. A panorama is given some height, so that its frame has room. */
 export function fitWithin(shape: Size, room: Size): Size {
   const ratio = Math.min(Math.max(shape.width / shape.height, 9 / 16), 16 / 9);
-  const width = Math.min(room.width, room.height * ratio);
-  return { width, height: width / ratio };
+  // Whole points, or a sliver of the picture would show beside its frame.
+  const width = Math.floor(Math.min(room.width, room.height * ratio));
+  return { width, height: Math.round(width / ratio) };
 }
 
 interface Props {
@@ -27,7 +28,8 @@ interface Props {
 }
 
 export function Framed({ look: { frameId, eventTitle, accent }, size, children }: Props): ReactNode {
-  const { draw, ink } = FRAMES[frameId];
+  // Someone with a newer app may have used a frame that this one lacks.
+  const { draw, ink } = FRAMES[frameId] ?? FRAMES.ticket;
   const unit = Math.min(size.width, size.height) / 100;
   const [w, h] = [size.width / unit, size.height / unit];
   const artwork = useMemo(() => draw({ w, h, accent: readableAccent(accent) }), [draw, w, h, accent]);

@@ -1,6 +1,6 @@
 import { smallCopyOf, type Photo, type PhotoState } from '@arena/shared';
 import { Image, type ImageContentFit } from 'expo-image';
-import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Tag } from '..';
 import { onServer } from '../../config/settings';
@@ -12,6 +12,9 @@ export const STATE_TAGS: Record<PhotoState, ComponentProps<typeof Tag>> = {
   approved: { label: 'On the wall', tone: 'good', icon: 'checkmark' },
   rejected: { label: 'Not accepted', tone: 'bad', icon: 'close' },
 };
+
+/** In a full arena a picture can fail with no change in the connection, so it is simply tried again. */
+const RETRY_MS = 8000;
 
 interface LayerProps {
   address: string;
@@ -27,9 +30,16 @@ function Layer({ address, isPublic, fit }: LayerProps): ReactNode {
     () => ({ uri: onServer(address), ...(token && { headers: { Authorization: `Bearer ${token}` } }) }),
     [address, token],
   );
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    const retry = failed ? setTimeout(() => setFailed(false), RETRY_MS) : undefined;
+    return () => clearTimeout(retry);
+  }, [failed]);
+  if (failed) return null;
   return (
     <Image
       source={source}
+      onError={() => setFailed(true)}
       accessibilityLabel=""
       contentFit={fit}
       cachePolicy={isPublic ? 'memory-disk' : 'memory'}

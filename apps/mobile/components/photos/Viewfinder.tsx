@@ -30,7 +30,7 @@ function CameraRefused({ askAgain }: { askAgain: () => unknown }): ReactNode {
 export function Viewfinder({ event }: { event: ArenaEvent }): ReactNode {
   const { state, view, snap, flip, askAgain, recheck } = useSelfieCamera();
   const [frameId, setFrameId] = useState(FRAMES_FOR[event.type][0]);
-  const size = fitWithin(PORTRAIT, { width: useContentWidth(), height: useWindowDimensions().height * 0.6 });
+  const size = fitWithin(PORTRAIT, { width: useContentWidth(), height: useWindowDimensions().height * 0.55 });
   const take = useAction(async (source: () => Promise<string | undefined>) => {
     const uri = await source();
     if (uri) await startPhotoDraft(uri, event, frameId);

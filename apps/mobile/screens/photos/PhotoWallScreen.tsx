@@ -1,17 +1,17 @@
+import { readableAccent } from '@arena/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, ListRow, Notice, Screen, Segments, SignInPrompt } from '../../components';
-import { EventAccent } from '../../components/content/EventAccent';
 import { ChooseEventForPhotos } from '../../components/photos/ChooseEventForPhotos';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import type { Removal } from '../../components/photos/PhotoSheet';
 import type { ScreenProps } from '../../navigation/types';
-import { useChosenEventId } from '../../stores/choice';
+import { useChosenEvent, useChosenEventId } from '../../stores/choice';
 import { usePhotoDraft } from '../../stores/photo-draft';
 import { useOwnFeed, useWallFeed } from '../../stores/photos';
 import { useIsSignedIn } from '../../stores/session';
-import { gap } from '../../theme';
+import { AccentContext, gap } from '../../theme';
 
 const VIEWS = [
   { value: 'wall', label: 'The wall' },
@@ -68,6 +68,7 @@ function YourPhotos({ onRemoved }: GridProps): ReactNode {
 export function PhotoWallScreen({ navigation, route }: ScreenProps<'PhotoWall'>): ReactNode {
   const view = route.params?.show === 'yours' ? 'yours' : 'wall';
   const [eventId, signedIn, draft] = [useChosenEventId(), useIsSignedIn(), usePhotoDraft()];
+  const accent = readableAccent(useChosenEvent().data?.accent ?? null);
   const [outcome, setOutcome] = useState<Removal>();
 
   function show(chosen: typeof view): void {
@@ -87,7 +88,7 @@ export function PhotoWallScreen({ navigation, route }: ScreenProps<'PhotoWall'>)
     />
   );
   return (
-    <EventAccent eventId={eventId ?? undefined}>
+    <AccentContext value={accent}>
       <Screen scroll={false} flush footer={eventId && camera}>
         <Column style={styles.top}>
           <Segments label="Photos to show" options={VIEWS} value={view} onChange={show} />
@@ -100,7 +101,7 @@ export function PhotoWallScreen({ navigation, route }: ScreenProps<'PhotoWall'>)
         {view === 'wall' && eventId && <TheWall key={eventId} eventId={eventId} onRemoved={setOutcome} />}
         {view === 'yours' && signedIn && <YourPhotos onRemoved={setOutcome} />}
       </Screen>
-    </EventAccent>
+    </AccentContext>
   );
 }
 
