@@ -55,6 +55,7 @@ export async function backUp(db: Db, settings: Settings, file: string): Promise<
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute(async (snapshot) => {
+        await sql`set local time zone 'UTC'`.execute(snapshot);
         for (const { name } of await listTables(snapshot))
           manifest.rows[name] = await writeTable(snapshot, name, tableFile(folder, name));
       });

@@ -2,10 +2,10 @@ import { createReadStream } from 'node:fs';
 import { cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { extract } from 'tar';
+import { extract, list } from 'tar';
 import { latestAppliedMigration, migrate, type Db } from '../../data/database';
 import { MIGRATIONS } from '../../data/migrations';
-import { holdsData, listTables, type TableShape } from '../../data/schema-map';
+import { listTables, type TableShape } from '../../data/schema-map';
 import { SetupProblem, type Settings } from '../../settings';
 import {
   MANIFEST,
@@ -16,8 +16,22 @@ import {
   type Manifest,
 } from './archive';
 
+/** A migration puts a row in these, so a new database has one. The backup's replaces it. */
+const SEEDED_TABLES = ['league'];
+
+async function refuseIfInUse(db: Db): Promise<void> {
+  for (const { name } of await listTables(db)) {
+    if (SEEDED_TABLES.includes(name)) continue;
+    const { rows } = await sql`select 1 from ${sql.id(name)} limit 1`.execute(db);
+    if (rows.length > 0)
+      throw new SetupProblem('This database is not empty. Restore into a new database or data folder.');
+  }
+}
+
 async function unpack(file: string, folder: string): Promise<Manifest> {
   try {
+    // Read through first: an extraction that fails halfway goes on writing while its folder is being cleared.
+    await list({ file, strict: true });
     await extract({
       file,
       cwd: folder,
@@ -36,11 +50,12 @@ async function readTable(
   { name, columns, identityColumns }: TableShape,
   file: string,
 ): Promise<number> {
-  const [table, list] = [sql.id(name), sql.join(columns.map((column) => sql.id(column)))];
+  const [table, names] = [sql.id(name), sql.join(columns.map((column) => sql.id(column)))];
+  if (SEEDED_TABLES.includes(name)) await sql`delete from ${table}`.execute(tx);
   let [count, lines] = [0, [] as string[]];
   async function flush(): Promise<void> {
-    await sql`insert into ${table} (${list}) overriding system value
-      select ${list} from json_populate_recordset(null::${table}, ${`[${lines.join()}]`}::text::json)`.execute(
+    await sql`insert into ${table} (${names}) overriding system value
+      select ${names} from json_populate_recordset(null::${table}, ${`[${lines.join()}]`}::text::json)`.execute(
       tx,
     );
     count += lines.length;
@@ -64,8 +79,7 @@ async function readTable(
 
 /** Fills an empty database from a backup, whole or not at all, and then migrates it to this release. */
 export async function restore(db: Db, settings: Settings, file: string): Promise<Manifest> {
-  if (await holdsData(db))
-    throw new SetupProblem('This database is not empty. Restore into a new database or data folder.');
+  await refuseIfInUse(db);
   return withStagingFolder(settings, async (folder) => {
     const manifest = await unpack(file, folder);
     if (!Object.hasOwn(MIGRATIONS, manifest.migration))
@@ -78,6 +92,8 @@ export async function restore(db: Db, settings: Settings, file: string): Promise
     await migrate(db, manifest.migration);
     await db.transaction().execute(async (tx) => {
       for (const table of await listTables(tx)) {
+        if (!Object.hasOwn(manifest.rows, table.name))
+          throw new SetupProblem(`${file} is damaged: it has no table ${table.name}.`);
         const count = await readTable(tx, table, tableFile(folder, table.name));
         if (count !== manifest.rows[table.name])
           throw new SetupProblem(`${file} is damaged: rows of ${table.name} are missing.`);
