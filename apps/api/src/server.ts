@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { MINUTE_MS } from '@arena/shared';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './http/build-app';
 import { SWEEPS } from './jobs';
@@ -6,6 +7,9 @@ import { startSweeps, type Sweep } from './jobs/sweep';
 import { closeArena } from './open-arena';
 import type { Arena } from './services/arena';
 import { SetupProblem } from './settings';
+
+/** For a request to arrive whole: enough for the largest video on a slow line. Fastify's own default is for ever. */
+const RECEIVE_MS = 15 * MINUTE_MS;
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -16,6 +20,7 @@ export interface RunningServer {
 export async function startServer(arena: Arena, sweeps: Sweep[] = SWEEPS): Promise<RunningServer> {
   const { settings } = arena;
   const app = await buildApp(arena);
+  app.server.requestTimeout = RECEIVE_MS;
   try {
     await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
   } catch (cause) {

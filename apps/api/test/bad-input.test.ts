@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
 import { LIMITS, placeCheckout, refusalSchema } from '@arena/shared';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
+import { z } from 'zod';
 import { listTables } from '../src/data/schema-map';
 import { topUpDemo } from '../src/demo';
 import { loadAccounts } from '../src/demo/accounts';
@@ -86,4 +89,44 @@ test.each([
   const headers = { authorization: `Bearer ${(await t.person()).token}`, 'content-type': type };
   const response = await fetch(t.url + placeCheckout.path, { method: 'POST', headers, body });
   expect([response.status, refusalSchema.safeParse(await response.json()).success]).toEqual([status, true]);
+});
+
+test('a body that never ends is refused as soon as it passes the limit', async () => {
+  const headers = { authorization: `Bearer ${(await t.person()).token}`, 'content-type': 'application/json' };
+  const upload = httpRequest(t.url + placeCheckout.path, { method: 'POST', headers });
+  upload.write(' '.repeat(LIMITS.bodyBytes + 1));
+  const [{ statusCode }] = await once(upload, 'response');
+  upload.destroy();
+  expect(statusCode).toBe(413);
+});
+
+/** The places in a JSON schema where a caller may send text or a list of any length. */
+function unbounded(schema, at: string): string[] {
+  const fixedLength =
+    schema.format || schema.enum || 'const' in schema || /^\^[^*+]*\$$/.test(schema.pattern ?? '');
+  const types = [schema.type].flat();
+  const open =
+    (types.includes('string') && !schema.maxLength && !fixedLength) ||
+    (types.includes('array') && !schema.maxItems);
+  const inner = [
+    ...Object.entries(schema.properties ?? {}),
+    ...[schema.items ?? [], schema.anyOf ?? [], schema.oneOf ?? []].flat().map((part) => ['', part]),
+  ];
+  return [...(open ? [at] : []), ...inner.flatMap(([name, part]) => unbounded(part, `${at} ${name}`.trim()))];
+}
+
+/** A flag in an address is text to a JSON schema, though it takes only a few words. */
+function markFlags({ zodSchema, jsonSchema }) {
+  if (zodSchema.out instanceof z.ZodBoolean) jsonSchema.format = 'flag';
+}
+
+test('every text and list that a route takes has a limit', () => {
+  const open = routesOf(t).flatMap(({ name, endpoint }) =>
+    [endpoint?.params, endpoint?.query, endpoint?.body].flatMap((part) =>
+      part
+        ? unbounded(z.toJSONSchema(part, { io: 'input', unrepresentable: 'any', override: markFlags }), name)
+        : [],
+    ),
+  );
+  expect(open).toEqual([]);
 });

@@ -1,7 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { Refusal } from '../services/refusal';
-import { SetupProblem } from '../settings';
+import { version } from '../../../../package.json';
 import { addBackup } from './commands/backup';
 import { addCheckBooks } from './commands/check-books';
 import { addCreateEditor } from './commands/create-editor';
@@ -9,10 +8,11 @@ import { addDemo } from './commands/demo';
 import { addImportMenu } from './commands/import-menu';
 import { addServe } from './commands/serve';
 import { addVerifyDraw } from './commands/verify-draw';
+import { describeFailure } from './describe-failure';
 
-const program = new Command('arena').description(
-  "The arena's server and its tools. Settings come from the environment.",
-);
+const program = new Command('arena')
+  .description("The arena's server and its tools. Settings come from the environment.")
+  .version(version);
 for (const addCommand of [
   addDemo,
   addServe,
@@ -24,10 +24,9 @@ for (const addCommand of [
 ])
   addCommand(program);
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof SetupProblem || error instanceof Refusal)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+// Node's own report prints every field of an error, and a database's can hold a row.
+process.on('uncaughtException', (error) => {
+  console.error(describeFailure(error));
+  process.exit(1);
+});
+await program.parseAsync();

@@ -12,7 +12,7 @@ const MALFORMED: Record<number, [code: string, message: string]> = {
   415: ['wrong_type', 'That kind of content is not accepted here.'],
 };
 
-export function toRefusal(error: unknown): Refusal {
+function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation
@@ -36,13 +36,18 @@ export function toRefusal(error: unknown): Refusal {
   return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
 }
 
-export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { status, code, message, extra } = toRefusal(error);
-  if (status >= 500 && !(error instanceof Refusal))
+/** Logs a fault of our own, sets the reply's status and `Retry-After`, and returns what to tell the caller. */
+export function beginRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): Refusal {
+  const refusal = toRefusal(error);
+  const { status, extra } = refusal;
+  if (status >= 500 && refusal !== error)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   if (status === 503 || status === 429) reply.header('retry-after', extra.details?.retryAfterSeconds ?? 1);
-  return reply
-    .code(status)
-    .type('application/json; charset=utf-8')
-    .send({ error: { code, message, ...extra } });
+  reply.code(status);
+  return refusal;
+}
+
+export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { code, message, extra } = beginRefusal(error, request, reply);
+  return reply.type('application/json; charset=utf-8').send({ error: { code, message, ...extra } });
 }

@@ -1,6 +1,6 @@
 import { corner, gap, palette, tint, TOUCH_TARGET } from '@arena/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { toRefusal } from '../http/errors';
+import { beginRefusal } from '../http/errors';
 import { newSecret } from '../services/secrets';
 import { Html, html } from './html';
 
@@ -80,10 +80,9 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
 
 /** The `errorHandler` of a route that people open in a browser. */
 export function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { status, message } = toRefusal(error);
-  if (status === 500) request.log.error({ err: error, route: request.routeOptions.url }, 'page failed');
+  const { message } = beginRefusal(error, request, reply);
   const title = 'This page cannot be shown';
-  return sendPage(reply.code(status), {
+  return sendPage(reply, {
     title,
     body: html`<h1>${title}</h1>
       <p>${message}</p>`,
