@@ -16,6 +16,7 @@ services:
         condition: service_healthy
   database:
     image: postgres:17
+    shm_size: 256mb
     restart: unless-stopped
     environment:
       POSTGRES_USER: arena

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -24,10 +24,11 @@ export function run(command, { cwd = '.', env = {} } = {}) {
   if (status !== 0) throw new Error(`Failed: ${command}`);
 }
 
-const NOT_SOURCE = /^(node_modules|dist|test|__tests__|\..*|.*\.tsbuildinfo)$/;
+const NOT_SOURCE = /^(node_modules|dist|ios|android|test|__tests__|\..*|.*\.tsbuildinfo)$/;
 
 function addToHash(hash, file) {
-  if (path.extname(file)) return hash.update(file).update(readFileSync(path.join(root, file)));
+  if (statSync(path.join(root, file)).isFile())
+    return hash.update(file).update(readFileSync(path.join(root, file)));
   for (const name of readdirSync(path.join(root, file)).sort())
     if (!NOT_SOURCE.test(name)) addToHash(hash, path.join(file, name));
 }

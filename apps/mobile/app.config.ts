@@ -76,7 +76,13 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
     [
       'expo-build-properties',
       // notifee ships its Android library inside its package. The path starts from android/app.
