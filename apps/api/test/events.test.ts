@@ -365,8 +365,11 @@ describe('copying and moving', () => {
     await expectSameClockTimesInSummer(night.event.id);
   });
 
-  test('a move into the past is refused, and moves nothing', async () => {
-    expect((await refusalOf(withMove('2026-01-09T19:30:00Z'))).fields).toHaveProperty('startsAt');
-    expect((await homeOf()).orderBy[0]!.startsAt).toBe('2027-01-09T19:00:00+00:00');
-  });
+  test.each(['2026-01-09T19:30:00Z', '2999-12-31T23:59:00Z'])(
+    'a move to %s is refused, and moves nothing',
+    async (startsAt) => {
+      expect((await refusalOf(withMove(startsAt))).fields).toHaveProperty('startsAt');
+      expect((await homeOf()).orderBy[0]!.startsAt).toBe('2027-01-09T19:00:00+00:00');
+    },
+  );
 });

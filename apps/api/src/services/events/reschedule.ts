@@ -1,4 +1,4 @@
-import { eventRecords, shiftBetween, type EventInput, type EventRecord } from '@arena/shared';
+import { eventRecords, instant, shiftBetween, type EventInput, type EventRecord } from '@arena/shared';
 import { sql } from 'kysely';
 import type { Actor } from '../accounts/sessions';
 import { atomically, nowInstant, type Arena } from '../arena';
@@ -11,12 +11,10 @@ import { findEvent, type EventRow } from './listing';
 /** Doors and the end keep their distance from the start, so they keep their clock times when the start does. */
 function startingAt(event: EventRow, startsAt: string): EventInput {
   const shift = shiftBetween(event, { ...event, startsAt });
-  return eventRecords.input.parse({
-    ...event,
-    doorsAt: shift(event.doorsAt),
-    startsAt,
-    endsAt: shift(event.endsAt),
-  });
+  const times = { doorsAt: shift(event.doorsAt), startsAt, endsAt: shift(event.endsAt) };
+  if (!Object.values(times).every((time) => instant.safeParse(time).success))
+    throw badField('startsAt', 'Check the year.');
+  return eventRecords.input.parse({ ...event, ...times });
 }
 
 export async function moveEventTo(
