@@ -1,14 +1,7 @@
 import { deletePhoto, listOwnPhotos } from '@arena/shared';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
-import config from './playwright.config';
 import { expect, expectAccessible, shownText, test } from './support';
-
-// Chromium's own test camera. A page is still refused it unless the test grants the permission.
-const { launchOptions } = config.use;
-test.use({
-  launchOptions: { ...launchOptions, args: [...launchOptions.args, '--use-fake-device-for-media-stream'] },
-});
 
 const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: typeof name === 'string' });

@@ -24,6 +24,8 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-sync',
+        // Chromium's own test camera. A page is still refused it unless the test grants the permission.
+        '--use-fake-device-for-media-stream',
       ],
     },
   },

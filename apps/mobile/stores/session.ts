@@ -1,5 +1,5 @@
-import { endSession, getProfile, type Profile } from '@arena/shared';
-import { client, standIn } from '../config/client';
+import { getProfile, type Profile } from '@arena/shared';
+import { standIn } from '../config/client';
 import { askForToken } from '../device/sign-in-page';
 import { readToken } from '../device/token-store';
 import { OFFLINE_TEXT, refusal } from './frame/failure';
@@ -38,8 +38,5 @@ export async function signIn(): Promise<boolean> {
   return true;
 }
 
-export async function signOut(): Promise<void> {
-  // With no signal the token cannot be revoked, but it must still leave this phone.
-  await client.call(endSession, undefined, { timeoutMs: 4000 }).catch(() => undefined);
-  await dropToken({ refused: false });
-}
+/** The token leaves this phone at once, and is revoked as soon as there is signal. */
+export const signOut = (): Promise<void> => dropToken({ refused: false });

@@ -6,7 +6,7 @@ import { PayFooter } from '../../components/basket/PayFooter';
 import { PickupCard } from '../../components/basket/PickupCard';
 import { Totals } from '../../components/basket/Totals';
 import { UnpaidNotice } from '../../components/basket/UnpaidNotice';
-import { ChooseEventPrompt } from '../../components/shop/ChooseEventPrompt';
+import { ChooseEventPrompt } from '../../components/ChooseEventPrompt';
 import { useAddToBasket } from '../../hooks/useAddToBasket';
 import { useCheckout } from '../../hooks/useCheckout';
 import { openTab } from '../../navigation/actions';
@@ -20,7 +20,7 @@ export function BasketScreen(): ReactNode {
   if (eventId) return <EventBasket eventId={eventId} />;
   return (
     <Screen>
-      <ChooseEventPrompt />
+      <ChooseEventPrompt things="menu and collection times" />
     </Screen>
   );
 }

@@ -1,16 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Button, Loaded, NothingHere, Screen, SignInPrompt } from '../../components';
+import { Button, Loaded, Screen, SignInPrompt } from '../../components';
+import { ChooseEventPrompt } from '../../components/ChooseEventPrompt';
 import { FlashWarning } from '../../components/lightshow/FlashWarning';
 import { LightChoices, type LightChoice } from '../../components/lightshow/LightChoices';
 import { LightStage } from '../../components/lightshow/LightStage';
 import { ShowCard } from '../../components/lightshow/ShowCard';
-import type { ScreenProps } from '../../navigation/types';
 import { useChosenEventId } from '../../stores/choice';
 import { followLightshow, lightshows } from '../../stores/lightshow';
 import { useIsSignedIn } from '../../stores/session';
 
-export function LightshowScreen({ navigation }: ScreenProps<'Lightshow'>): ReactNode {
+export function LightshowScreen(): ReactNode {
   const eventId = useChosenEventId();
   const signedIn = useIsSignedIn();
   if (eventId && signedIn) return <ShowEntrance key={eventId} eventId={eventId} />;
@@ -22,12 +22,7 @@ export function LightshowScreen({ navigation }: ScreenProps<'Lightshow'>): React
           message="Your phone lights up in step with the whole arena."
         />
       ) : (
-        <NothingHere
-          icon="flashlight-outline"
-          title="Which event are you going to?"
-          message="Each event has its own lightshow."
-          action={{ label: 'Choose an event', onPress: () => navigation.navigate('Picker') }}
-        />
+        <ChooseEventPrompt things="lightshow" />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, ListRow, Notice, Screen, Segments, SignInPrompt } from '../../components';
-import { ChooseEventForPhotos } from '../../components/photos/ChooseEventForPhotos';
+import { ChooseEventPrompt } from '../../components/ChooseEventPrompt';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import type { Removal } from '../../components/photos/PhotoSheet';
 import type { ScreenProps } from '../../navigation/types';
@@ -93,7 +93,7 @@ export function PhotoWallScreen({ navigation, route }: ScreenProps<'PhotoWall'>)
         <Column style={styles.top}>
           <Segments label="Photos to show" options={VIEWS} value={view} onChange={show} />
           {outcome && <Notice tone="good" text={OUTCOMES[outcome]} onDismiss={() => setOutcome(undefined)} />}
-          {view === 'wall' && !eventId && <ChooseEventForPhotos />}
+          {view === 'wall' && !eventId && <ChooseEventPrompt things="wall" />}
           {view === 'yours' && !signedIn && (
             <SignInPrompt title="Sign in to see your photos" message="They are kept with your account." />
           )}

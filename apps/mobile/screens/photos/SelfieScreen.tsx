@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Loaded, Screen } from '../../components';
 import { EventAccent } from '../../components/content/EventAccent';
-import { ChooseEventForPhotos } from '../../components/photos/ChooseEventForPhotos';
+import { ChooseEventPrompt } from '../../components/ChooseEventPrompt';
 import { DraftReview } from '../../components/photos/DraftReview';
 import { Viewfinder } from '../../components/photos/Viewfinder';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,7 +12,11 @@ import { usePhotoDraft } from '../../stores/photo-draft';
 function Capture(): ReactNode {
   const [eventId, copy] = [useChosenEventId(), useChosenEvent()];
   if (copy.data) return <Viewfinder event={copy.data} />;
-  return <Screen>{eventId ? <Loaded copy={copy}>{() => null}</Loaded> : <ChooseEventForPhotos />}</Screen>;
+  return (
+    <Screen>
+      {eventId ? <Loaded copy={copy}>{() => null}</Loaded> : <ChooseEventPrompt things="wall" />}
+    </Screen>
+  );
 }
 
 /** The camera, and then the photo to confirm. A draft that was left is where it picks up. */

@@ -4,7 +4,7 @@ import { Loaded, NothingHere, Notice, Screen, ScreenTitle, StaleNotice } from '.
 import { BasketChanges } from '../../components/basket/BasketChanges';
 import { VenueOffersStrip } from '../../components/offers/VenueOffersStrip';
 import { BasketBar } from '../../components/shop/BasketBar';
-import { ChooseEventPrompt } from '../../components/shop/ChooseEventPrompt';
+import { ChooseEventPrompt } from '../../components/ChooseEventPrompt';
 import { DietSheet } from '../../components/shop/DietSheet';
 import { ItemSheet } from '../../components/shop/ItemSheet';
 import { ProductCard } from '../../components/shop/ProductCard';
@@ -29,7 +29,7 @@ export function ShopScreen({ route, navigation }: TabProps<'Shop'>): ReactNode {
   if (!eventId)
     return (
       <Screen title="Shop">
-        <ChooseEventPrompt />
+        <ChooseEventPrompt things="menu and collection times" />
       </Screen>
     );
   return (
@@ -60,7 +60,10 @@ function EventShop({ eventId, ...offer }: { eventId: string } & OfferFilter): Re
               message="Look again nearer the night."
             />
           ) : (
-            <ChooseEventPrompt title="This event is no longer taking orders" />
+            <ChooseEventPrompt
+              things="menu and collection times"
+              title="This event is no longer taking orders"
+            />
           )
         }
       </Loaded>

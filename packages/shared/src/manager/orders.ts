@@ -8,9 +8,6 @@ import { refundStateSchema } from '../orders/refund';
 import { orderStateSchema } from '../orders/states';
 import { logQuery } from './lists';
 
-/** Counting stops here, so that a search stays quick however many orders there are. */
-export const MOST_ORDERS_LISTED = 10_000;
-
 const buyer = {
   userId: uuid.nullable(),
   buyerName: z.string().nullable(),

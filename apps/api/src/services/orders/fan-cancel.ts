@@ -1,13 +1,10 @@
-import type { Order } from '@arena/shared';
+import { canStillCancel, type Order } from '@arena/shared';
 import { v5 as derivedId } from 'uuid';
 import { atomically, type Arena } from '../arena';
 import { trySettleRefund } from '../payments/settle-refund';
 import { conflict, found } from '../refusal';
 import { readOrders } from './read-orders';
 import { lockWithSiblings, recordRefund } from './refund-order';
-
-export const canStillCancel = (order: Order, nowMs: number): boolean =>
-  order.cancellableUntil !== null && nowMs < Date.parse(order.cancellableUntil);
 
 function whyNot(order: Order): string {
   if (order.state === 'pending_payment' || order.state === 'cancelled')

@@ -1,3 +1,4 @@
+import { LIMITS } from '@arena/shared';
 import OpenIcon from '@mui/icons-material/ChevronRight';
 import SearchIcon from '@mui/icons-material/SearchOutlined';
 import { Card, IconButton, InputAdornment, Stack } from '@mui/material';
@@ -59,6 +60,9 @@ const MAGNIFIER = (
     <SearchIcon fontSize="small" />
   </InputAdornment>
 );
+
+const showRange = ({ from, to, count }: Record<'from' | 'to' | 'count', number>): string =>
+  `${from}–${to} of ${count.toLocaleString('en-GB')}${count < LIMITS.listLength ? '' : ' or more'}`;
 
 function Rows({ children, search, filters = [], empty, emptyTitle, rowLink }: RowsProps): ReactElement {
   const { name, plural, form, detail } = useConsoleResource();
@@ -134,7 +138,7 @@ function Rows({ children, search, filters = [], empty, emptyTitle, rowLink }: Ro
           )
         }
       </Loaded>
-      {total > perPage && <Pagination rowsPerPageOptions={[]} />}
+      {total > perPage && <Pagination rowsPerPageOptions={[]} labelDisplayedRows={showRange} />}
     </Stack>
   );
 }

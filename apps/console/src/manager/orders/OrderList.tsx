@@ -1,4 +1,4 @@
-import { MOST_ORDERS_LISTED, ORDER_STATE_LOOK, showPounds, type OrderRow } from '@arena/shared';
+import { LIMITS, ORDER_STATE_LOOK, showPounds, type OrderRow } from '@arena/shared';
 import type { ReactElement } from 'react';
 import { DataTable, SelectInput, useListContext } from 'react-admin';
 import { RecordList } from '../../frame';
@@ -47,7 +47,7 @@ export const orderColumns = ({ withBuyer = true } = {}): ReactElement => (
 function HowMany(): string {
   const { total } = useListContext();
   if (total === undefined) return 'Newest first';
-  return total < MOST_ORDERS_LISTED
+  return total < LIMITS.listLength
     ? `${counted(total, 'order')}, newest first`
     : `The newest ${counted(total, 'order')}. Search or filter to find older ones.`;
 }

@@ -1,10 +1,9 @@
-import { LIVE_STATES, lossOnDeletion, ROLE_NAMES } from '@arena/shared';
+import { canStillCancel, LIVE_STATES, lossOnDeletion, ROLE_NAMES } from '@arena/shared';
 import { v5 as derivedId } from 'uuid';
 import { atomically, type Arena } from '../../arena';
 import { recordChange } from '../../audit/record-change';
 import { addCredit } from '../../credit/ledger';
 import { cancelUnpaid } from '../../orders/checkout-states';
-import { canStillCancel } from '../../orders/fan-cancel';
 import { recordRefund } from '../../orders/refund-order';
 import { settleCheckout } from '../../payments/settle-checkout';
 import { trySettleRefund } from '../../payments/settle-refund';

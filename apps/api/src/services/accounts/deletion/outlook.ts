@@ -1,6 +1,5 @@
-import { sumOf, type DeletionOutlook, type Order } from '@arena/shared';
+import { canStillCancel, sumOf, type DeletionOutlook, type Order } from '@arena/shared';
 import type { Arena } from '../../arena';
-import { canStillCancel } from '../../orders/fan-cancel';
 import { orderReader } from '../../orders/read-orders';
 import { found } from '../../refusal';
 
