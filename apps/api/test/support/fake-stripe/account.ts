@@ -21,6 +21,8 @@ export class Account {
   readonly intents = new Map<string, Stripe.PaymentIntent>();
   readonly refunds = new Map<string, Stripe.Refund>();
   private readonly usedTokens = new Set<string>();
+  /** Once a capture has been refused, a second try is refused too. */
+  private readonly lapsed = new Set<string>();
 
   constructor(private readonly announce: Announce) {}
 
@@ -92,7 +94,8 @@ export class Account {
 
   capture(id: string, expired = false) {
     const intent = this.intent(id, 'requires_capture');
-    if (expired) throw invalid('The authorisation has lapsed.', 'charge_expired_for_capture');
+    if (expired) this.lapsed.add(id);
+    if (this.lapsed.has(id)) throw invalid('The authorisation has lapsed.', 'charge_expired_for_capture');
     Object.assign(intent, { status: 'succeeded', amount_capturable: 0, amount_received: intent.amount });
     this.announce('payment_intent.succeeded', intent);
     return intent;
