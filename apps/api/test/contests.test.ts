@@ -252,7 +252,7 @@ describe('a competition', () => {
     const { eventId, editor, add, enter, read } = await makeCompetition();
     const params = { id: (await add({ chosenDrawsAt: DRAWS })).id };
     await enter(await t.person(), 'Twenty');
-    await atomically(t.arena, (tx) => shiftCompetitions(tx, eventId, DAY_MS));
+    await atomically(t.arena, (tx) => shiftCompetitions(tx, eventId, (time) => shiftInstant(time, DAY_MS)));
     expect((await read()).closesAt).toBe(CLOSES);
     const [opensAt, closesAt, chosenDrawsAt] = [OPENS, CLOSES, DRAWS].map((time) =>
       shiftInstant(time, DAY_MS),
@@ -384,7 +384,7 @@ describe('a poll', () => {
     await vote(await t.person(), 'Old');
     await save({ closesAt: OPENS });
     await add();
-    await atomically(t.arena, (tx) => shiftPolls(tx, eventId, DAY_MS));
+    await atomically(t.arena, (tx) => shiftPolls(tx, eventId, (time) => shiftInstant(time, DAY_MS)));
     const { current, closed } = await shown();
     expect([current, ...closed].map(({ closesAt }) => Date.parse(closesAt))).toEqual([
       Date.parse(CLOSES) + DAY_MS,

@@ -2,7 +2,6 @@ import { useFrameStartUp } from './frame';
 import { useLaneStartUp } from './lane';
 import { useNightStartUp } from './night';
 import { useOrderingStartUp } from './ordering';
-import { useQuizStartUp } from './quiz';
 
 /** The work that goes on whichever screen is showing. */
 export function StartUp(): null {
@@ -10,6 +9,5 @@ export function StartUp(): null {
   useLaneStartUp();
   useNightStartUp();
   useOrderingStartUp();
-  useQuizStartUp();
   return null;
 }

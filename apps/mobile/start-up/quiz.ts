@@ -3,6 +3,3 @@ import type { PushSource } from '../stores/push-channel';
 
 /** Polled by the `PushChannel` while someone is signed in. */
 export const quizPushSources: PushSource[] = [watchWins];
-
-/** Mounted once, after saved state is read and the first screen is drawn. */
-export function useQuizStartUp(): void {}

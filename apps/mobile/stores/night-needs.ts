@@ -1,5 +1,6 @@
 import { discoverLists } from './articles';
 import { eventCopies, eventLists, venueCopies } from './events';
+import { lightshows } from './lightshow';
 import { fetchMapAhead } from './map';
 import { menus } from './menu';
 import { eventOffers } from './offers';
@@ -18,6 +19,7 @@ const NEEDS: ((night: Night) => Promise<unknown>)[] = [
   ({ venueId }) => eventLists.refresh({ params: { venueId } }),
   ({ venueId }) => discoverLists.refresh({ params: { venueId } }),
   ({ venueId }) => fetchMapAhead(venueId),
+  ({ eventId }) => lightshows.refresh({ params: { eventId } }),
 ];
 
 /** Resolves to whether all of it arrived. */

@@ -1,5 +1,6 @@
 export * from './area';
 export * from './forms/CallForm';
+export * from './forms/ColourInput';
 export * from './forms/FormDialog';
 export * from './forms/layout';
 export * from './forms/PickByName';
@@ -17,4 +18,5 @@ export * from './records/RecordForm';
 export * from './records/RecordList';
 export * from './server/client';
 export * from './server/download';
+export * from './server/encode-file';
 export * from './server/hooks';

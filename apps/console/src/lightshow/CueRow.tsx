@@ -1,38 +1,14 @@
-import { corner, hexColour, UNLIT } from '@arena/shared';
+import { UNLIT } from '@arena/shared';
 import DownIcon from '@mui/icons-material/ArrowDownward';
 import UpIcon from '@mui/icons-material/ArrowUpward';
 import RemoveIcon from '@mui/icons-material/DeleteOutline';
-import { Box, IconButton, InputAdornment, Stack, Typography } from '@mui/material';
+import { Box, IconButton, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { SelectInput, TextInput, useInput } from 'react-admin';
-import { choicesFrom, FieldRow } from '../frame';
+import { SelectInput } from 'react-admin';
+import { choicesFrom, ColourInput, FieldRow } from '../frame';
 import { TypedInput } from '../frame/forms/TypedInput';
 
 const EFFECTS = choicesFrom({ solid: 'Solid', pulse: 'Pulse', strobe: 'Strobe' });
-
-function CueColourInput({ source }: { source: string }): ReactElement {
-  const { field } = useInput({ source });
-  const swatch = (
-    <InputAdornment position="start">
-      <Box
-        component="input"
-        type="color"
-        aria-label="Pick from a palette"
-        value={hexColour.safeParse(field.value).data ?? UNLIT.colour}
-        onChange={({ target }) => field.onChange(target.value.toUpperCase())}
-        sx={{
-          width: 32,
-          height: 28,
-          p: 0,
-          border: 0,
-          borderRadius: `${corner.tag}px`,
-          bgcolor: 'transparent',
-        }}
-      />
-    </InputAdornment>
-  );
-  return <TextInput source={source} label="Colour" slotProps={{ input: { startAdornment: swatch } }} />;
-}
 
 interface CueRowProps {
   index: number;
@@ -50,7 +26,7 @@ export function CueRow({ index, isLast, onMove, onRemove }: CueRowProps): ReactE
       </Typography>
       <Box sx={{ flex: 1, minWidth: 0 }}>
         <FieldRow>
-          <CueColourInput source={`cues.${index}.colour`} />
+          <ColourInput source={`cues.${index}.colour`} label="Colour" placeholder={UNLIT.colour} />
           <SelectInput source={`cues.${index}.effect`} label="Effect" choices={EFFECTS} isRequired />
           <TypedInput<number>
             source={`cues.${index}.durationMs`}

@@ -1,19 +1,8 @@
-import { allowMediaPreviews, corner, palette, type MediaKind } from '@arena/shared';
+import { corner, palette, type MediaKind } from '@arena/shared';
 import BrokenIcon from '@mui/icons-material/HideImageOutlined';
 import PictureIcon from '@mui/icons-material/ImageOutlined';
 import { Box, type SxProps } from '@mui/material';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { client } from '../frame';
-
-/** True once this browser may show files that fans cannot fetch yet, or has failed to ask. */
-export function useMediaPreviews(): boolean {
-  return !useQuery({
-    queryKey: [allowMediaPreviews.path],
-    queryFn: () => client.call(allowMediaPreviews),
-    staleTime: Infinity,
-  }).isPending;
-}
 
 interface MediaViewProps {
   address: string | null;
@@ -25,7 +14,6 @@ interface MediaViewProps {
 }
 
 export function MediaView({ address, kind, width, alt = '', sx }: MediaViewProps): ReactElement {
-  const allowed = useMediaPreviews();
   const [broken, setBroken] = useState<string | null>(null);
   const look = {
     display: 'grid',
@@ -40,7 +28,12 @@ export function MediaView({ address, kind, width, alt = '', sx }: MediaViewProps
     color: palette.meta,
     ...sx,
   } as SxProps;
-  if (!address || !allowed) return <Box sx={look}>{!address && <PictureIcon fontSize="small" />}</Box>;
+  if (!address)
+    return (
+      <Box sx={look}>
+        <PictureIcon fontSize="small" />
+      </Box>
+    );
   if (broken === address) {
     return (
       <Box sx={look}>

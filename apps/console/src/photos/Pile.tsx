@@ -3,7 +3,6 @@ import PhotosIcon from '@mui/icons-material/PhotoLibraryOutlined';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { client, Loaded, NothingHere } from '../frame';
-import { useMediaPreviews } from '../offers/MediaView';
 import { Batch } from './Batch';
 import { PILES } from './piles';
 
@@ -19,7 +18,6 @@ export function Pile({ eventId, pile, onDecided }: PileProps): ReactElement {
   const query = useQuery({
     queryKey: [listPhotoPile.path, eventId, pile, page],
     queryFn: () => client.call(listPhotoPile, { params: { eventId, pile }, query: page.after }),
-    enabled: useMediaPreviews(),
     gcTime: 0,
     staleTime: Infinity,
     refetchInterval: ({ state }) => !state.data?.photos.length && 5000,

@@ -17,16 +17,14 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useNotify } from 'react-admin';
-import { client, saveFile, useAction } from '../frame';
+import { client, encodeFile, saveFile, useAction } from '../frame';
 import { OptionsLine } from './QuestionPreview';
 
 const TEMPLATE =
   'Question,Option A,Option B,Option C,Option D,Answer,Explanation\r\nWhich of these is a cymbal?,Snare,Ride,Tom,Kick,B,The other three are drums.\r\n';
 
 async function previewFile(file: File): Promise<QuestionImport> {
-  if (file.size > QUIZ_LIMITS.importBytes) throw new Error('This file is over 1 MB. Split it up.');
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  const encoded = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  const encoded = await encodeFile(file, QUIZ_LIMITS.importBytes, 'This file is over 1 MB. Split it up.');
   return client.call(previewQuestionImport, { body: { file: encoded } });
 }
 

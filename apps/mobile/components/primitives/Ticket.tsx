@@ -67,8 +67,8 @@ const NOTCH = 22;
 const styles = StyleSheet.create({
   ticket: { backgroundColor: palette.card, borderRadius: corner.sheet, overflow: 'hidden' },
   part: { padding: gap.base },
-  facts: { flexDirection: 'row', gap: gap.tight, marginTop: gap.tight },
-  fact: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.tight, marginTop: gap.tight },
+  fact: { flexGrow: 1, flexShrink: 1 },
   tear: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import {
   type CompetitionInput,
   type CompetitionKind,
   type CompetitionRecord,
+  type Shift,
 } from '@arena/shared';
 import { sql } from 'kysely';
 import { publicUrl } from '../../settings';
@@ -82,12 +83,12 @@ export const competitionKeeper = recordKeeper<'competitions', CompetitionInput, 
 });
 
 /** Moves an event's competitions and their draws with it. One that somebody has entered keeps its announced times. */
-export async function shiftCompetitions(tx: Arena, eventId: string, shiftMs: number): Promise<void> {
+export async function shiftCompetitions(tx: Arena, eventId: string, shift: Shift): Promise<void> {
   const unentered = tx.db
     .selectFrom('competitions')
     .where('eventId', '=', eventId)
     .where('frozen', '=', false);
   for (const { id } of await unentered.select('id').forNoKeyUpdate().execute()) {
-    await competitionKeeper.update(tx, null, id, shiftTimes(await competitionKeeper.read(tx, id), shiftMs));
+    await competitionKeeper.update(tx, null, id, shiftTimes(await competitionKeeper.read(tx, id), shift));
   }
 }

@@ -38,8 +38,8 @@ export async function carryAlong(
   await shiftOffers(tx, eventId, shift);
   await shiftQuizzes(tx, eventId, shift);
   await shiftContent(tx, eventId, shift);
-  await shiftCompetitions(tx, eventId, shiftMs);
-  await shiftPolls(tx, eventId, shiftMs);
+  await shiftCompetitions(tx, eventId, shift);
+  await shiftPolls(tx, eventId, shift);
   await shiftCues(tx, eventId, shiftMs);
   tx.changes.announce(topics.timetable);
   // No fan has seen a draft's date.

@@ -44,7 +44,10 @@ export const eventKeeper = recordKeeper<'events', EventInput, EventRecord>({
   search: ['title', 'venueName'],
   sort: ['startsAt', 'title', 'type', 'status', 'venueName'],
   retires: true,
-  constraints: { home_game_is_hockey: ['isHomeGame', 'Only a hockey night can be a home game.'] },
+  constraints: {
+    home_game_is_hockey: ['isHomeGame', 'Only a hockey night can be a home game.'],
+    giveaway_at_home_game: ['isHomeGame', 'This event has a ticket giveaway, so it must stay a home game.'],
+  },
   async beforeSave(tx, save) {
     checkTimes(save.input);
     await checkVenue(tx, save);

@@ -1,4 +1,4 @@
-import type { PollInput, PollRecord } from '@arena/shared';
+import type { PollInput, PollRecord, Shift } from '@arena/shared';
 import { sql } from 'kysely';
 import { nowInstant, type Arena } from '../arena';
 import { checkUnchanged } from '../prizes/save-draw';
@@ -37,11 +37,19 @@ export const pollKeeper = recordKeeper<'polls', PollInput, PollRecord>({
 });
 
 /** Moves an event's polls with it. One that has had its votes and closed stays closed. */
-export async function shiftPolls(tx: Arena, eventId: string, shiftMs: number): Promise<void> {
-  await tx.db
-    .updateTable('polls')
-    .set({ closesAt: sql`closes_at + make_interval(secs => ${shiftMs / 1000})`, version: sql`version + 1` })
+export async function shiftPolls(tx: Arena, eventId: string, shift: Shift): Promise<void> {
+  const movable = await tx.db
+    .selectFrom('polls')
+    .select(['id', 'closesAt'])
     .where('eventId', '=', eventId)
     .where((eb) => eb('frozen', '=', false).or('closesAt', '>', nowInstant(tx)))
+    .forNoKeyUpdate()
     .execute();
+  for (const { id, closesAt } of movable) {
+    await tx.db
+      .updateTable('polls')
+      .set({ closesAt: shift(closesAt), version: sql`version + 1` })
+      .where('id', '=', id)
+      .execute();
+  }
 }

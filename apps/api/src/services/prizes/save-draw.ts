@@ -1,6 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { DRAW_LIMITS, MINUTE_MS, prizeFields, shiftInstant, showPrize, type PrizeInput } from '@arena/shared';
+import {
+  DRAW_LIMITS,
+  MINUTE_MS,
+  prizeFields,
+  shiftInstant,
+  showPrize,
+  type PrizeInput,
+  type Shift,
+} from '@arena/shared';
 import { sql, type Selectable } from 'kysely';
 import { z } from 'zod';
 import type { Tables } from '../../data/tables';
@@ -54,11 +62,11 @@ export function checkUnchanged<T extends object>(
 type Timed = Pick<DrawRow, 'opensAt' | 'closesAt' | 'chosenDrawsAt'>;
 
 /** A contest's form, with its window and its draw moved. */
-export const shiftTimes = <Input extends Timed>(input: Input, byMs: number): Input => ({
+export const shiftTimes = <Input extends Timed>(input: Input, shift: Shift): Input => ({
   ...input,
-  opensAt: shiftInstant(input.opensAt, byMs),
-  closesAt: shiftInstant(input.closesAt, byMs),
-  chosenDrawsAt: input.chosenDrawsAt && shiftInstant(input.chosenDrawsAt, byMs),
+  opensAt: shift(input.opensAt),
+  closesAt: shift(input.closesAt),
+  chosenDrawsAt: input.chosenDrawsAt && shift(input.chosenDrawsAt),
 });
 
 /** Checks the prize, and drops whatever its kind does not use. */

@@ -9,16 +9,13 @@ import {
 import type { Actor } from '../accounts/sessions';
 import { atomically, type Arena } from '../arena';
 import { eventRows, findEvent } from '../events/listing';
+import { shiftTimes } from '../prizes/save-draw';
 import { loadPaper } from './paper';
 import { appendQuestions } from './questions';
 import { quizKeeper } from './quiz-keeper';
 
-const shifted = (quiz: QuizRecord, shift: Shift): QuizInput => ({
-  ...quizRecords.input.parse(quiz),
-  opensAt: shift(quiz.opensAt),
-  closesAt: shift(quiz.closesAt),
-  chosenDrawsAt: quiz.chosenDrawsAt && shift(quiz.chosenDrawsAt),
-});
+const shifted = (quiz: QuizRecord, shift: Shift): QuizInput =>
+  shiftTimes(quizRecords.input.parse(quiz), shift);
 
 /** The copy is a draft with a seed of its own, and without the void questions. */
 export const copyQuizTo = (arena: Arena, actor: Actor, id: string, eventId: string): Promise<QuizRecord> =>

@@ -9,7 +9,7 @@ import {
 } from '@arena/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { client, refreshScreen } from '../../frame';
+import { client, encodeFile, refreshScreen } from '../../frame';
 
 export const STEPS = ['File', 'Columns', 'Sections', 'Preview'] as const;
 
@@ -39,17 +39,6 @@ export interface Wizard {
 }
 
 const PATIENT = { timeoutMs: 60_000 };
-
-function toBase64(file: File): Promise<string> {
-  if (file.size > MENU_FILE_LIMITS.bytes)
-    return Promise.reject(new Error('That file is too large for a menu.'));
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
-    reader.onerror = () => reject(new Error('That file could not be opened. Choose it again.'));
-    reader.readAsDataURL(file);
-  });
-}
 
 const request = ({ outletId, file, columns, sections }: Draft) => ({
   params: { id: outletId },
@@ -90,7 +79,7 @@ export function useMenuImport(): Wizard {
           outletId: outlet.id,
           outletName: outlet.name,
           fileName: file.name,
-          file: await toBase64(file),
+          file: await encodeFile(file, MENU_FILE_LIMITS.bytes, 'That file is too large for a menu.'),
           columns: {},
           sections: [],
         }),

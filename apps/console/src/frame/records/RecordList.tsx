@@ -1,7 +1,7 @@
 import { LIMITS } from '@arena/shared';
 import OpenIcon from '@mui/icons-material/ChevronRight';
 import SearchIcon from '@mui/icons-material/SearchOutlined';
-import { Card, IconButton, InputAdornment, Stack } from '@mui/material';
+import { Card, IconButton, InputAdornment, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   DataTable,
@@ -60,9 +60,6 @@ const MAGNIFIER = (
     <SearchIcon fontSize="small" />
   </InputAdornment>
 );
-
-const showRange = ({ from, to, count }: Record<'from' | 'to' | 'count', number>): string =>
-  `${from}–${to} of ${count.toLocaleString('en-GB')}${count < LIMITS.listLength ? '' : ' or more'}`;
 
 function Rows({ children, search, filters = [], empty, emptyTitle, rowLink }: RowsProps): ReactElement {
   const { name, plural, form, detail } = useConsoleResource();
@@ -138,7 +135,12 @@ function Rows({ children, search, filters = [], empty, emptyTitle, rowLink }: Ro
           )
         }
       </Loaded>
-      {total > perPage && <Pagination rowsPerPageOptions={[]} labelDisplayedRows={showRange} />}
+      {total > perPage && <Pagination rowsPerPageOptions={[]} />}
+      {total >= LIMITS.listLength && (
+        <Typography color="textSecondary">
+          The list stops at {total.toLocaleString('en-GB')}. Search or filter to find the rest.
+        </Typography>
+      )}
     </Stack>
   );
 }

@@ -12,15 +12,13 @@ import {
 } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ChangeEvent, type ReactElement } from 'react';
-import { client, useAction } from '../../frame';
+import { client, encodeFile, useAction } from '../../frame';
 import { FilePreview } from './FilePreview';
 
 const SAVE_LABELS = { fixtures: 'Replace all fixtures', table: 'Replace the table' };
 
 async function previewFile(chosen: File): Promise<{ body: { file: string }; found: HockeyFile }> {
-  if (chosen.size > HOCKEY_LIMITS.bytes) throw new Error('This file is over 1 MB.');
-  const bytes = new Uint8Array(await chosen.arrayBuffer());
-  const body = { file: btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')) };
+  const body = { file: await encodeFile(chosen, HOCKEY_LIMITS.bytes, 'This file is over 1 MB.') };
   return { body, found: await client.call(previewHockeyFile, { body }) };
 }
 

@@ -46,10 +46,9 @@ export const orderColumns = ({ withBuyer = true } = {}): ReactElement => (
 
 function HowMany(): string {
   const { total } = useListContext();
-  if (total === undefined) return 'Newest first';
-  return total < LIMITS.listLength
-    ? `${counted(total, 'order')}, newest first`
-    : `The newest ${counted(total, 'order')}. Search or filter to find older ones.`;
+  return total === undefined || total >= LIMITS.listLength
+    ? 'Newest first'
+    : `${counted(total, 'order')}, newest first`;
 }
 
 export function OrderList(): ReactElement {
