@@ -18,7 +18,6 @@ const environmentSchema = z
     ARENA_PUBLIC_URL: origin.optional(),
     /** More exact sign-in redirect addresses, such as Expo Go's. */
     ARENA_REDIRECT_URLS: list.pipe(z.array(z.url())).default([]),
-    ARENA_TRUST_PROXY: z.stringbool().default(false),
     ARENA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     ARENA_METRICS_TOKEN: z.string().min(16).optional(),
     ARENA_PAYMENTS: z.enum(['sandbox', 'stripe']).optional(),

@@ -17,7 +17,7 @@ export const isDeadlock = (error: unknown): boolean => (error as DatabaseError |
 export function isDatabaseAway(error: unknown): boolean {
   const { code = '', message = '' } = (error ?? {}) as DatabaseError;
   return (
-    /^(08|57P0|53300|ECONNREFUSED|ECONNRESET|EPIPE)/.test(code) ||
+    /^(08|57P0|53300|ECONNREFUSED|ECONNRESET|EPIPE|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|EHOSTUNREACH)/.test(code) ||
     /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(message)
   );
 }

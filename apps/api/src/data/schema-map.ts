@@ -33,8 +33,12 @@ export async function listTables(db: Db): Promise<TableShape[]> {
   return ordered;
 }
 
+/** A migration puts a row in these, so a new database has one. */
+export const SEEDED_TABLES = ['league'];
+
 export async function holdsData(db: Db): Promise<boolean> {
   for (const { name } of await listTables(db)) {
+    if (SEEDED_TABLES.includes(name)) continue;
     if ((await sql`select 1 from ${sql.id(name)} limit 1`.execute(db)).rows.length > 0) return true;
   }
   return false;

@@ -65,7 +65,6 @@ export async function buildApp(arena: Arena): Promise<FastifyInstance> {
     // Addresses can hold a payment page's or a reset link's secret, so only the route is logged, below.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
-    trustProxy: arena.settings.ARENA_TRUST_PROXY,
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => void sendError(error, request, reply.headers(stamp())),
   });

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { extract, list } from 'tar';
 import { latestAppliedMigration, migrate, type Db } from '../../data/database';
 import { MIGRATIONS } from '../../data/migrations';
-import { listTables, type TableShape } from '../../data/schema-map';
+import { holdsData, listTables, SEEDED_TABLES, type TableShape } from '../../data/schema-map';
 import { SetupProblem, type Settings } from '../../settings';
 import {
   MANIFEST,
@@ -16,16 +16,9 @@ import {
   type Manifest,
 } from './archive';
 
-/** A migration puts a row in these, so a new database has one. The backup's replaces it. */
-const SEEDED_TABLES = ['league'];
-
 async function refuseIfInUse(db: Db): Promise<void> {
-  for (const { name } of await listTables(db)) {
-    if (SEEDED_TABLES.includes(name)) continue;
-    const { rows } = await sql`select 1 from ${sql.id(name)} limit 1`.execute(db);
-    if (rows.length > 0)
-      throw new SetupProblem('This database is not empty. Restore into a new database or data folder.');
-  }
+  if (await holdsData(db))
+    throw new SetupProblem('This database is not empty. Restore into a new database or data folder.');
 }
 
 async function unpack(file: string, folder: string): Promise<Manifest> {

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MEDIA_LIMITS, snapWidth } from '@arena/shared';
-import sharp, { type Sharp } from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { oncePerArena, type Arena } from '../arena';
 import { Refusal } from '../refusal';
 import { fileNameOf, keepFile, mediaFolder, withScratchFile } from './files';
@@ -12,7 +13,7 @@ sharp.cache(false);
 
 export const ENCODING = { quality: 80, effort: 2 };
 
-export const unreadable = (): never => {
+const unreadable = (): never => {
   throw new Refusal(400, 'damaged', 'That picture could not be read. Save it again and retry.');
 };
 
@@ -23,20 +24,29 @@ export const writeWhole = (arena: Arena, name: string, bytes: Buffer): Promise<v
     await keepFile(arena, file, name);
   });
 
-/** The picture, to be drawn afresh: upright, no longer than `side`, and with no metadata. */
-export async function redrawn(upload: string, side: number): Promise<Sharp> {
+// Decoding a large picture can take 200 MB. What the app sends is well under this, and does not wait.
+const LARGE_PIXELS = 4_000_000;
+const oneAtATime = pLimit(1);
+
+/** The picture drawn afresh: upright, no longer than `side`, and with no metadata. */
+export async function redraw(
+  upload: string,
+  side: number,
+  encode: (picture: Sharp) => Sharp,
+): Promise<{ data: Buffer; info: OutputInfo }> {
   const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable);
   if (width * height > MEDIA_LIMITS.pixels) {
     const limit = `${MEDIA_LIMITS.pixels / 1e6} megapixels`;
     throw new Refusal(413, 'too_large', `That picture is ${width} by ${height}. The limit is ${limit}.`);
   }
-  return sharp(upload).autoOrient().resize(side, side, { fit: 'inside', withoutEnlargement: true });
+  const picture = sharp(upload).autoOrient().resize(side, side, { fit: 'inside', withoutEnlargement: true });
+  const draw = () => encode(picture).toBuffer({ resolveWithObject: true }).catch(unreadable);
+  return width * height > LARGE_PIXELS ? oneAtATime(draw) : draw();
 }
 
 /** Returns the stored picture's width. */
 export async function keepPicture(arena: Arena, upload: string, id: string): Promise<number> {
-  const picture = await redrawn(upload, MEDIA_LIMITS.sidePixels);
-  const { data, info } = await picture.webp(ENCODING).toBuffer({ resolveWithObject: true }).catch(unreadable);
+  const { data, info } = await redraw(upload, MEDIA_LIMITS.sidePixels, (picture) => picture.webp(ENCODING));
   await writeWhole(arena, fileNameOf(id, 'image'), data);
   return info.width;
 }

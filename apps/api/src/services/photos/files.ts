@@ -4,7 +4,7 @@ import { PHOTO_FILES_PATH, PHOTO_LIMITS } from '@arena/shared';
 import sharp from 'sharp';
 import type { Arena } from '../arena';
 import { mediaFolder } from '../media/files';
-import { ENCODING, redrawn, unreadable, writeWhole } from '../media/pictures';
+import { ENCODING, redraw, writeWhole } from '../media/pictures';
 
 export type PhotoSize = 'full' | 'small';
 
@@ -21,8 +21,7 @@ export async function keepPhotoFiles(
   id: string,
 ): Promise<{ width: number; height: number }> {
   const { sidePixels, smallSidePixels } = PHOTO_LIMITS;
-  const picture = await redrawn(upload, sidePixels);
-  const { data, info } = await picture.jpeg().toBuffer({ resolveWithObject: true }).catch(unreadable);
+  const { data, info } = await redraw(upload, sidePixels, (picture) => picture.jpeg());
   const small = await sharp(data)
     .resize(smallSidePixels, smallSidePixels, { fit: 'inside', withoutEnlargement: true })
     .webp(ENCODING)
