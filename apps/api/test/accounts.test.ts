@@ -12,6 +12,7 @@ import {
 } from '@arena/shared';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { ensureEditor } from '../src/services/accounts/first-editor';
+import { issuePassword } from '../src/services/accounts/recovery';
 import { redirectAddresses } from '../src/services/accounts/redirects';
 import { readSettings } from '../src/settings';
 import { refusalOf, useArena } from './support/harness';
@@ -263,6 +264,14 @@ test('the operator makes an editor, and recovers one by doing so again', async (
   expect(await ensureEditor(t.arena, recovered)).toBe('recovered');
   expect((await refusalOf(editor.call(getProfile))).status).toBe(401);
   expect(await statusesOf([flow.signIn(recovered), flow.signIn(details)])).toEqual([303, 400]);
+});
+
+test('the operator gives a fan a new password, which ends the old one and its sessions', async () => {
+  const fan = await register();
+  const password = await issuePassword(t.arena, fan.email);
+  expect((await refusalOf(fan.call(getProfile))).status).toBe(401);
+  expect(await statusesOf([fan.tryPassword(password), fan.tryPassword(fan.password)])).toEqual([303, 400]);
+  expect(await issuePassword(t.arena, 'nobody@example.test')).toBeNull();
 });
 
 test('the sweep deletes what has expired, and nothing sooner', async () => {

@@ -6,6 +6,7 @@ import { addCheckBooks } from './commands/check-books';
 import { addCreateEditor } from './commands/create-editor';
 import { addDemo } from './commands/demo';
 import { addImportMenu } from './commands/import-menu';
+import { addResetPassword } from './commands/reset-password';
 import { addServe } from './commands/serve';
 import { addVerifyDraw } from './commands/verify-draw';
 import { describeFailure } from './describe-failure';
@@ -17,6 +18,7 @@ for (const addCommand of [
   addDemo,
   addServe,
   addCreateEditor,
+  addResetPassword,
   addImportMenu,
   addCheckBooks,
   addVerifyDraw,

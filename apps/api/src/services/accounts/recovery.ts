@@ -1,5 +1,7 @@
 import { atomically, type Arena } from '../arena';
+import { recordChange } from '../audit/record-change';
 import { canSendMail } from '../mail';
+import { newSecret } from '../secrets';
 import { forgetGuesses } from './credentials';
 import {
   deliver,
@@ -12,10 +14,13 @@ import {
 } from './mail-links';
 import { hashPassword } from './passwords';
 
+const findByEmail = ({ db }: Arena, email: string): Promise<{ id: string } | undefined> =>
+  db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+
 /** Ends the same way whether or not the address has an account, or has had too much mail. */
 export async function askForReset(arena: Arena, email: string): Promise<void> {
   if (!canSendMail(arena)) throw mailNotSetUp();
-  const user = await arena.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  const user = await findByEmail(arena, email);
   const mail = user && (await writeLinkMail(arena, user.id, 'reset'));
   if (mail && !(await deliver(arena, mail))) throw mailFailed();
 }
@@ -40,4 +45,18 @@ export async function resetPassword(arena: Arena, secret: string, password: stri
   await atomically(arena, async (tx) =>
     replacePassword(tx, await spendLink(tx, secret, 'reset'), passwordHash),
   );
+}
+
+/** For the operator. Returns the new password, or null if the address has no account. */
+export async function issuePassword(arena: Arena, email: string): Promise<string | null> {
+  const user = await findByEmail(arena, email);
+  if (!user) return null;
+  const password = newSecret();
+  const passwordHash = await hashPassword(password);
+  await atomically(arena, async (tx) => {
+    await replacePassword(tx, user.id, passwordHash);
+    const summary = 'Given a new password, from the command line';
+    await recordChange(tx, { actorId: null, action: 'role', subjectId: user.id, summary });
+  });
+  return password;
 }
