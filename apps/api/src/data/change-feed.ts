@@ -1,4 +1,3 @@
-import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { CONNECTION_CHECKS } from './server-pool';
 
@@ -22,8 +21,10 @@ const RECONNECT_MS = 500;
  * Notices go out in batches after the commit, because NOTIFY inside a transaction makes all commits take turns.
  */
 export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
-  const local = new EventEmitter().setMaxListeners(0);
-  const wakeAll = (): void => local.eventNames().forEach((topic) => local.emit(topic));
+  // Sets, because an EventEmitter takes seconds to let go of 20,000 listeners on one topic.
+  const listeners = new Map<string, Set<() => void>>();
+  const wake = (topic: string): void => [...(listeners.get(topic) ?? [])].forEach((onChange) => onChange());
+  const wakeAll = (): void => [...listeners.keys()].forEach(wake);
   const outbox = new Set<string>();
   let link: pg.Client | null = null;
   let flushTimer: NodeJS.Timeout | null = null;
@@ -57,7 +58,7 @@ export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
       const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
       await client.query(`listen ${CHANNEL}`);
       client.on('notification', ({ processId, payload = '' }) => {
-        if (processId !== rows[0]?.pid) payload.split(' ').forEach((topic) => local.emit(topic));
+        if (processId !== rows[0]?.pid) payload.split(' ').forEach(wake);
       });
       await new Promise((ended) => {
         client.once('end', ended);
@@ -79,14 +80,19 @@ export function openChangeFeed(databaseUrl: string | undefined): ChangeFeed {
     closed: false,
     announce(...topics) {
       for (const topic of topics) {
-        local.emit(topic);
+        wake(topic);
         if (databaseUrl) outbox.add(topic);
       }
       if (outbox.size > 0) flushTimer ??= setTimeout(flush, BATCH_MS);
     },
     listen(topics, onChange) {
-      topics.forEach((topic) => local.on(topic, onChange));
-      return () => topics.forEach((topic) => local.off(topic, onChange));
+      for (const topic of topics) listeners.set(topic, (listeners.get(topic) ?? new Set()).add(onChange));
+      return () => {
+        for (const topic of topics) {
+          listeners.get(topic)?.delete(onChange);
+          if (listeners.get(topic)?.size === 0) listeners.delete(topic);
+        }
+      };
     },
     async close() {
       if (feed.closed) return;

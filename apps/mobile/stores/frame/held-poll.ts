@@ -16,7 +16,8 @@ export interface HeldPoll {
   stop(): void;
 }
 
-const PAUSE_MS = 250;
+/** From one request to the next, so that a busy lane asks at most four times a second. */
+const LEAST_GAP_MS = 250;
 const LONGEST_BACK_OFF_MS = 8000;
 
 /** Keeps one request open with the server, which answers when something changes. It outlasts any failure. */
@@ -34,10 +35,11 @@ export function startHeldPoll<Value>({ ask, onReply, onFailure }: HeldPollOption
     if (stopped) return;
     interrupt();
     const { signal } = (request = new AbortController());
+    const askedAt = performance.now();
     try {
       const reply = await ask(seen, signal);
       if (signal.aborted) return;
-      timer = setTimeout(() => void poll(reply.tag), PAUSE_MS);
+      timer = setTimeout(() => void poll(reply.tag), askedAt + LEAST_GAP_MS - performance.now());
       onReply(reply);
     } catch (error) {
       if (signal.aborted) return;

@@ -14,7 +14,7 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Raises `LIMITS.bodyBytes` for this call. */
   bodyBytes?: number;
-  /** Still served when the server is shedding load: lanes and payments under way. */
+  /** Still served when the server is shedding load: lanes, and payments and quiz attempts under way. */
   urgent?: boolean;
   response: z.ZodType;
 }

@@ -75,6 +75,7 @@ export const startQuiz = endpoint({
 export const resumeQuiz = endpoint({
   ...play,
   path: '/api/quizzes/:id/attempt/resume',
+  urgent: true,
   summary: 'Get the question in hand, or the next one if its time is up',
 });
 
@@ -88,6 +89,7 @@ export type QuizAnswer = z.output<typeof answerSchema>;
 export const answerQuiz = endpoint({
   ...play,
   path: '/api/quizzes/:id/attempt/answers',
+  urgent: true,
   summary: 'Answer the question in hand, and get the next. A repeat counts once',
   body: answerSchema,
 });
