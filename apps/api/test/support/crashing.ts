@@ -13,7 +13,7 @@ export function dyingAt(arena: Arena, fatalStep: number, moment: Moment) {
   async function step<T>(name: string, work: () => Promise<T>) {
     if (life.diedAt) throw new Error('The process is dead.');
     if (++life.steps < fatalStep) return work();
-    life.diedAt = `${moment} step ${life.steps}: ${name.trim().slice(0, 60)}`;
+    life.diedAt = `${moment} step ${life.steps}: ${name.trim()}`;
     if (moment === 'after') await work();
     throw new Error('The process has died.');
   }
