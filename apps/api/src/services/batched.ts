@@ -34,6 +34,7 @@ async function runSharingNoFault<Key, Result, Scope extends HasDb>(
 function createLoader<Key, Result, Scope extends HasDb>(
   run: Run<Key, Result, Scope>,
   arena: Scope,
+  maxBatchSize: number,
 ): DataLoader<Key, Result> {
   let running = 0;
   let sendNext: (() => void) | null = null;
@@ -56,20 +57,21 @@ function createLoader<Key, Result, Scope extends HasDb>(
       setImmediate(dispatch);
     };
   }
-  return new DataLoader(load, { cache: false, maxBatchSize: 100, batchScheduleFn });
+  return new DataLoader(load, { cache: false, maxBatchSize, batchScheduleFn });
 }
 
 /**
  * Joins simultaneous calls into one round trip, and one commit. A lone call goes at once, and nothing is cached.
- * `run` writes all or nothing, and returns one result per key, in order.
+ * `run` writes all or nothing, and returns one result per key, in order. A batch that reaches `size` goes at once too.
  */
 export function batched<Key, Result, Scope extends HasDb = Arena>(
   run: Run<Key, Result, Scope>,
+  { size = 100 } = {},
 ): (arena: Scope, key: Key) => Promise<Result> {
   const loaders = new WeakMap<Db, DataLoader<Key, Result>>();
   return (arena, key) => {
     let loader = loaders.get(arena.db);
-    if (!loader) loaders.set(arena.db, (loader = createLoader(run, arena)));
+    if (!loader) loaders.set(arena.db, (loader = createLoader(run, arena, size)));
     return loader.load(key);
   };
 }

@@ -65,10 +65,14 @@ export function orderReader(
 export const readOrders: (arena: Arena, ids: readonly string[]) => Promise<OwnedOrder[]> =
   orderReader('o.id = any($1::uuid[])');
 
-export const readOrder = batched(async (arena, ids: readonly string[]) => {
-  const orders = new Map((await readOrders(arena, ids)).map((order) => [order.id, order]));
-  return ids.map((id) => orders.get(id));
-});
+// Small batches, so that the database reads the next while this process sends the last.
+export const readOrder = batched(
+  async (arena, ids: readonly string[]) => {
+    const orders = new Map((await readOrders(arena, ids)).map((order) => [order.id, order]));
+    return ids.map((id) => orders.get(id));
+  },
+  { size: 8 },
+);
 
 /** SQL for the state that a fan is shown of checkout `c`. */
 export const SHOWN_CHECKOUT_STATE = `
