@@ -1,4 +1,5 @@
-import type { AddressInfo } from 'node:net';
+import type { Server } from 'node:http';
+import type { AddressInfo, Socket } from 'node:net';
 import { MINUTE_MS } from '@arena/shared';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './http/build-app';
@@ -17,10 +18,23 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+const LET_GO_EVERY_MS = 100;
+
+/** Returns a way to close each connection that is between requests, or has made none. Node would wait for the latter. */
+function watchConnections(server: Server): () => void {
+  const open = new Set<Socket>();
+  server.on('connection', (socket) => open.add(socket.once('close', () => open.delete(socket))));
+  return () => {
+    server.closeIdleConnections();
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+  };
+}
+
 export async function startServer(arena: Arena, sweeps: Sweep[] = SWEEPS): Promise<RunningServer> {
   const { settings } = arena;
   const app = await buildApp(arena);
   app.server.requestTimeout = RECEIVE_MS;
+  const letGoOfUnused = watchConnections(app.server);
   try {
     await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
   } catch (cause) {
@@ -38,7 +52,8 @@ export async function startServer(arena: Arena, sweeps: Sweep[] = SWEEPS): Promi
     app,
     async stop() {
       await arena.changes.close();
-      await Promise.all([app.close(), stopSweeps()]);
+      const lettingGo = setInterval(letGoOfUnused, LET_GO_EVERY_MS);
+      await Promise.all([app.close(), stopSweeps()]).finally(() => clearInterval(lettingGo));
       await closeArena(arena);
     },
   };

@@ -1,8 +1,11 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { getProfile, saveProfile } from '@arena/shared';
 import { sql } from 'kysely';
 import { symbols } from 'pino';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { refusalOf, START, useArena } from './support/harness';
+import { freshStorage } from './support/databases';
+import { launch, refusalOf, START, useArena } from './support/harness';
 import { makeNight } from './support/night';
 import { checkOut, pay } from './support/ordering';
 import { routesOf, send } from './support/route-table';
@@ -82,4 +85,15 @@ test('the log holds no token, secret address or contact detail, even when the da
   expect(log).toMatch(/\/pay\/:id\/:secret.*no_phone/s);
   const secrets = [...Object.values(account), token, checkout.paymentPath.split('/').at(-1), '900123'];
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+});
+
+test('stopping does not wait for a connection that has asked nothing, as browsers keep ready', async () => {
+  const storage = await freshStorage();
+  const own = await launch(storage.env);
+  const accepted = once(own.app.server, 'connection');
+  const spare = connect(own.arena.settings.PORT, '127.0.0.1');
+  await accepted;
+  const [, [hadError]] = await Promise.all([own.stop(), once(spare, 'close')]);
+  await storage.discard();
+  expect(hadError).toBe(false);
 });
