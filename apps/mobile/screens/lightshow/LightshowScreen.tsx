@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Button, Loaded, Screen, SignInPrompt } from '../../components';
 import { ChooseEventPrompt } from '../../components/ChooseEventPrompt';
+import { EventAccent } from '../../components/content/EventAccent';
 import { FlashWarning } from '../../components/lightshow/FlashWarning';
 import { LightChoices, type LightChoice } from '../../components/lightshow/LightChoices';
 import { LightStage } from '../../components/lightshow/LightStage';
@@ -13,7 +14,12 @@ import { useIsSignedIn } from '../../stores/session';
 export function LightshowScreen(): ReactNode {
   const eventId = useChosenEventId();
   const signedIn = useIsSignedIn();
-  if (eventId && signedIn) return <ShowEntrance key={eventId} eventId={eventId} />;
+  if (eventId && signedIn)
+    return (
+      <EventAccent eventId={eventId}>
+        <ShowEntrance key={eventId} eventId={eventId} />
+      </EventAccent>
+    );
   return (
     <Screen>
       {eventId ? (

@@ -120,7 +120,6 @@ export function recordKeeper<Table extends keyof Tables, Input extends object, S
         if (value !== undefined) matching = matching.where(column, '=', value);
       }
       if (q) matching = matching.where(await matches(arena, q));
-      const total = await countListed(arena, matching.select('id'));
       const direction = order === 'ASC' ? 'asc' : 'desc';
       const data = await matching
         .selectAll()
@@ -129,7 +128,11 @@ export function recordKeeper<Table extends keyof Tables, Input extends object, S
         .limit(perPage)
         .offset((page - 1) * perPage)
         .execute();
-      return { data: data as Shown[], total };
+      const isAll = page === 1 && data.length < perPage;
+      return {
+        data: data as Shown[],
+        total: isAll ? data.length : await countListed(arena, matching.select('id')),
+      };
     },
     create: (arena, actor, input) =>
       atomically(arena, (tx) => write(tx, { id: crypto.randomUUID(), actor, input, before: null })),
