@@ -34,8 +34,7 @@ function exportForPhones() {
 }
 
 const suites = [
-  ['lint', () => run('npm run -s lint')],
-  ['types', () => run('npm run -s typecheck')],
+  ['lint and types', () => run('concurrently --group --raw "npm run -s lint" "npm run -s typecheck"')],
   ['build', () => run('node scripts/build.js')],
   [
     'rules, and the API on the embedded database',

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -10,4 +12,9 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores doubles the wait.
+  maxWorkers: Math.min(availableParallelism(), 4),
+};
