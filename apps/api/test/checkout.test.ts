@@ -13,6 +13,8 @@ import {
   withOwnHolds,
 } from '@arena/shared';
 import { describe, expect, test } from 'vitest';
+import { checkOut as checkOutOn } from '../src/services/orders/checkout';
+import { dyingAt } from './support/crashing';
 import { refusalOf, useArena } from './support/harness';
 import { makeNight } from './support/night';
 import { buy, checkOut, creditOf, freshMenu, pay, requestFor, reread } from './support/ordering';
@@ -198,6 +200,23 @@ describe('retries', () => {
       state: 'cancelled',
     });
     expect((await buy(t, fan, night, [night.beer])).state).toBe('paid');
+  });
+
+  test('a checkout that credit covers is under way from the start, so a second phone cannot replace it', async () => {
+    const [night, fan] = [await makeNight(t), await t.person('visitor', { creditPence: 5000 })];
+    const body = await requestFor(t, fan, night, [night.drink]);
+    // It stops between storing the checkout and spending the credit.
+    await expect(checkOutOn(dyingAt(t.arena, 2, 'after').arena, fan.id, body)).rejects.toThrow();
+    const [first] = await checkoutsOf(fan);
+    expect(first.state).toBe('open');
+
+    expect(await refusalOf(checkOut(t, fan, night, [night.hotDog]))).toMatchObject({
+      code: 'payment_under_way',
+      details: { checkoutId: first.id },
+    });
+    expect((await reread(fan, first)).state).toBe('paying');
+    await t.sweep();
+    expect([(await reread(fan, first)).state, await creditOf(t, fan)]).toEqual(['paid', 4300]);
   });
 });
 

@@ -55,7 +55,7 @@ function wordsFor(
       `${cancelReason ? CANCEL_REASON_TEXT[cancelReason] : ''} Your credit is unchanged.`,
     ];
   if (state === 'paying')
-    return ['Confirming your payment', 'We are waiting for your bank. There is no need to pay again.'];
+    return ['Confirming your payment', 'It is going through. There is no need to pay again.'];
   const minutes = Math.ceil((Date.parse(expiresAt) - nowMs) / MINUTE_MS);
   return minutes > 0
     ? [

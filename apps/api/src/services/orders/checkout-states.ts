@@ -5,6 +5,7 @@ import { batched } from '../batched';
 import { addCredit } from '../credit/ledger';
 import { isAsked, rowWrite } from '../row-write';
 import { returnPlacesAndOffers, returnStock } from './holds';
+import { AWAITS_CARD } from './read-orders';
 import { moveOrders } from './transitions';
 
 interface Ended {
@@ -18,13 +19,13 @@ interface Ended {
 const ENDED = `c.id, c.user_id, c.event_id, c.credit_pence,
   array(select o.id from orders o where o.checkout_id = c.id) as order_ids`;
 
-// A claimed checkout ends only on the processor's word, and a new checkout never replaces one that has a card.
+// A claimed checkout ends only on the processor's word, and a new checkout never replaces one that is being paid.
 const markCancelled = statement<Ended>(`
   update checkouts c set state = 'cancelled', cancel_reason = $2,
     settle_at = case when c.payment_token is not null then $3::timestamptz end
   where c.id = $1 and case $2
     when 'capture_failed' then c.state in ('open', 'claimed')
-    when 'replaced' then c.state = 'open' and c.payment_token is null
+    when 'replaced' then ${AWAITS_CARD}
     else c.state = 'open' end
   returning ${ENDED}`);
 

@@ -74,9 +74,12 @@ export const readOrder = batched(
   { size: 8 },
 );
 
+/** SQL for whether checkout `c` waits for the fan's card. One that credit covers never does. */
+export const AWAITS_CARD = `(c.state = 'open' and c.payment_token is null and c.card_pence > 0)`;
+
 /** SQL for the state that a fan is shown of checkout `c`. */
 export const SHOWN_CHECKOUT_STATE = `
-  case when c.state = 'claimed' or (c.state = 'open' and c.payment_token is not null) then 'paying' else c.state end`;
+  case when c.state in ('open', 'claimed') and not ${AWAITS_CARD} then 'paying' else c.state end`;
 
 const selectCheckouts = statement<
   OrderRow & {
