@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
-import { root, run, whenStale } from './run.js';
+import { expoExport, root, run, whenStale } from './run.js';
 
 const COMMON = ['package-lock.json', 'scripts/build.js', 'packages'];
 
@@ -45,7 +45,7 @@ const parts = {
   app: () =>
     whenStale('dist/app', [...COMMON, 'apps/mobile'], () => {
       // The web build calls the server that serves it, whatever address is set for a phone build.
-      run('expo export --platform web --output-dir ../../dist/app', {
+      run(`${expoExport} --platform web --output-dir ../../dist/app`, {
         cwd: 'apps/mobile',
         env: { EXPO_PUBLIC_SERVER_URL: '' },
       });

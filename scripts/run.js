@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -12,6 +13,9 @@ export const toolEnv = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
 };
+
+/** Metro's default leaves one core idle, which on two cores makes the wait a third longer. */
+export const expoExport = `expo export --max-workers ${Math.min(availableParallelism(), 4)}`;
 
 /** Runs a shell command from the project's root, and throws if it fails. */
 export function run(command, { cwd = '.', env = {} } = {}) {

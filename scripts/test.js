@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findChromium, findPostgres } from './find-tools.js';
-import { installIfStale, run } from './run.js';
+import { expoExport, installIfStale, run } from './run.js';
 import { startScratchPostgres } from './scratch-postgres.js';
 
 await installIfStale();
@@ -25,9 +25,12 @@ async function testOnServer() {
 function exportForPhones() {
   const output = mkdtempSync(path.join(tmpdir(), 'arena-export-'));
   try {
-    run(`expo export --platform ios --platform android --no-bytecode --output-dir "${output}"`, {
-      cwd: 'apps/mobile',
-    });
+    run(
+      `${expoExport} --platform ios --platform android --no-bytecode --no-minify --output-dir "${output}"`,
+      {
+        cwd: 'apps/mobile',
+      },
+    );
   } finally {
     rmSync(output, { recursive: true, force: true });
   }
