@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import {
   articleRecords,
   getLeague,
@@ -14,10 +11,7 @@ import {
 } from '@arena/shared';
 import type { Page } from '@playwright/test';
 import { HALL } from '../apps/api/src/demo/programme';
-import { openArena } from '../apps/api/src/open-arena';
-import { startServer } from '../apps/api/src/server';
 import { fetchWhenDue } from '../apps/api/src/services/hockey';
-import { readSettings } from '../apps/api/src/settings';
 import { startHockeySource } from '../apps/api/test/support/hockey-source';
 import { plainPicture, upload } from '../apps/api/test/support/uploads';
 import { button, DRINK } from './ordering/steps';
@@ -155,44 +149,36 @@ test('an editor uploads a table, mends the row that is named, and sees it saved'
   await demo.editor.call(importHockeyFile, { body: { file: btoa(asItWas) } });
 });
 
-// The demo asks no source, so this one has a server of its own, whose clock it moves.
 test('acceptance 12: with the source unreachable, the table shows its cached rows and when they were updated', async ({
   page,
+  startOwnServer,
+  openConsole,
 }) => {
   const source = await startHockeySource();
-  const ARENA_DATA_DIR = await mkdtemp(path.join(tmpdir(), 'arena-e2e-'));
-  const settings = readSettings({
-    PORT: '0',
-    ARENA_LOG_LEVEL: 'error',
-    ARENA_DATA_DIR,
-    ARENA_HOCKEY_URL: source.url,
-  });
-  let now = Date.parse('2027-04-10T17:00:00Z');
-  const arena = await openArena(settings, { now: () => now });
-  const server = await startServer(arena, []);
+  const { arena, clock, url, person } = await startOwnServer({ ARENA_HOCKEY_URL: source.url });
   async function expectTable() {
-    await page.goto(`http://127.0.0.1:${settings.PORT}/app/hockey`);
+    await page.goto(`${url}/app/hockey`);
     await choose(page, 'Table');
     await expect(page.getByRole('listitem')).toHaveText(['1Gulls2113', '2Hammers2112']);
   }
-  try {
-    await fetchWhenDue(arena);
-    await expectTable();
-    await expect(shownText(page, /Last updated/)).toBeHidden();
+  clock.set('2027-04-10T17:00:00Z');
+  await fetchWhenDue(arena).finally(source.stop);
+  await expectTable();
+  await expect(shownText(page, /Last updated/)).toBeHidden();
 
-    source.stop();
-    now += HOUR_MS;
-    await fetchWhenDue(arena);
-    await page.evaluate(() => localStorage.clear());
-    await expectTable();
-    await expect(
-      shownText(page, /cannot be fetched just now\. Last updated Sat 10 Apr, 18:00\.$/),
-    ).toBeVisible();
-    await expectAccessible(page);
-  } finally {
-    source.stop();
-    await page.close();
-    await server.stop();
-    await rm(ARENA_DATA_DIR, { recursive: true, force: true });
-  }
+  clock.advance(HOUR_MS);
+  await fetchWhenDue(arena);
+  await page.evaluate(() => localStorage.clear());
+  await expectTable();
+  await expect(
+    shownText(page, /cannot be fetched just now\. Last updated Sat 10 Apr, 18:00\.$/),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  const desk = await openConsole({ at: url, as: await person('editor'), path: '#/hockey/table' });
+  await expect(desk.getByRole('alert')).toContainText('It could not be reached. Last asked');
+  await desk.getByRole('cell', { name: 'Hammers', exact: true }).click();
+  await desk.getByLabel('Points').fill('4');
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('row', { name: 'Hammers 2 1 1 4' })).toBeVisible();
 });

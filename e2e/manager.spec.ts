@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { getEventReport, getProfile, showPounds } from '@arena/shared';
+import { DAY_MS, getEventReport, getProfile, refundAsEditor, showPounds } from '@arena/shared';
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
+import { makeNight } from '../apps/api/test/support/night';
+import { buy } from '../apps/api/test/support/ordering';
 import { expect, expectAccessible, test } from './support';
 
 const DRINK = 'Blueberry Ice Cooler';
@@ -121,4 +124,44 @@ test('an editor grants credit, refunds part of an order, and exports a report th
     await press(page, 'Check this event');
     await expect(page.getByText('The books agree.')).toBeVisible();
   });
+});
+
+test('the morning after, an editor sends a failed refund again and keeps the money for an uncollected order', async ({
+  startOwnServer,
+  openConsole,
+}) => {
+  const t = await startOwnServer();
+  const [night, editor, fan] = [await makeNight(t), await t.person('editor'), await t.person()];
+  const [spilt] = (await buy(t, fan, night, [night.drink])).orders;
+  const [forgotten] = (await buy(t, fan, night, [night.hotDog])).orders;
+  const { refund } = t.arena.processor;
+  t.arena.processor.refund = async (_, { amountPence }) => ({
+    ref: 'refused',
+    amountPence,
+    status: 'failed',
+  });
+  await editor.call(refundAsEditor, {
+    params: { id: spilt.id },
+    body: { idempotencyKey: randomUUID(), reason: 'Spilt', restock: false },
+  });
+  t.arena.processor.refund = refund;
+  t.clock.advance(DAY_MS);
+
+  const page = await openConsole({ at: t.url, as: editor, path: '#/refunds' });
+  const refundRow = page.getByRole('row', { name: spilt.orderCode });
+  await expect(refundRow).toContainText('Failed');
+  await press(refundRow, 'Send again');
+  await press(page.getByRole('dialog'), 'Send again');
+  await expect(page.getByText('Every refund has been returned')).toBeVisible();
+  expect(await t.db.selectFrom('sandboxRefunds').select('amountPence').execute()).toEqual([
+    { amountPence: 700 },
+  ]);
+
+  await goTo(page, 'Uncollected');
+  await expect(page.getByRole('row', { name: forgotten.orderCode })).toBeVisible();
+  await press(page, 'Keep the money for the 1 shown');
+  const dialog = page.getByRole('dialog', { name: 'Keep £3.00 for 1 order?' });
+  await dialog.getByLabel('Reason').fill('Made, and never collected');
+  await press(dialog, 'Keep the money');
+  await expect(page.getByText('Nothing to decide')).toBeVisible();
 });

@@ -1,6 +1,10 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import type { ArenaEvent } from '@arena/shared';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { launch, type TestArena } from '../../apps/api/test/support/launch';
 import { describeDemo, type Demo } from './demo';
 import { startDemoServer } from './demo-server';
 import type { Person } from './people';
@@ -20,8 +24,10 @@ interface AppVisit {
 interface Fixtures {
   /** Each call opens a separate browser. Reloading its page is a restart of the app. */
   openApp: (visit?: AppVisit) => Promise<Page>;
-  /** As the demo's editor unless told otherwise; `as: null` is signed out. `path` follows `/staff/`. */
-  openConsole: (visit?: { as?: Person | null; path?: string }) => Promise<Page>;
+  /** At the demo and as its editor unless told otherwise; `as: null` is signed out. `path` follows `/staff/`. */
+  openConsole: (visit?: { as?: { token: string } | null; path?: string; at?: string }) => Promise<Page>;
+  /** An empty arena beside the demo, for a test that moves the clock or changes a setting. */
+  startOwnServer: (env?: Record<string, string>) => Promise<TestArena>;
   openBrowser: (path: string, saved: Record<string, string | undefined>, options?: object) => Promise<Page>;
 }
 
@@ -41,15 +47,25 @@ export const test = base.extend<Fixtures, { demo: Demo }>({
 
   baseURL: ({ demo }, use) => use(demo.url),
 
+  // eslint-disable-next-line no-empty-pattern
+  startOwnServer: async ({}, use) => {
+    const ARENA_DATA_DIR = await mkdtemp(join(tmpdir(), 'arena-e2e-'));
+    let server: TestArena | undefined;
+    await use(async (env) => (server = await launch({ ARENA_DATA_DIR, ...env })));
+    await server?.stop();
+    await rm(ARENA_DATA_DIR, { recursive: true, force: true });
+  },
+
   // An error that a page does not catch fails the test.
   openBrowser: async ({ browser, demo }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     await use(async (path, saved, options) => {
+      const { origin } = new URL(path, demo.url);
       const localStorage = Object.entries(saved).flatMap(([name, value]) => (value ? [{ name, value }] : []));
       const context = await browser.newContext({
         baseURL: demo.url,
-        storageState: { cookies: [], origins: [{ origin: demo.url, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
         ...options,
       });
       contexts.push(context);
@@ -72,9 +88,9 @@ export const test = base.extend<Fixtures, { demo: Demo }>({
     ),
 
   openConsole: ({ openBrowser, demo }, use) =>
-    use(({ as = demo.editor, path = '' } = {}) =>
+    use(({ as = demo.editor, path = '', at = demo.url } = {}) =>
       openBrowser(
-        `/staff/${path}`,
+        `${at}/staff/${path}`,
         { 'arena.console.token': as?.token },
         { viewport: { width: 1280, height: 900 } },
       ),
