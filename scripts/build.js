@@ -27,6 +27,10 @@ const parts = {
         platform: 'node',
         format: 'esm',
         target: 'node20',
+        // Node keeps the source in memory. Names and short lines stay, so that a stack trace can be read.
+        minifyWhitespace: true,
+        minifySyntax: true,
+        lineLimit: 200,
         // Those with native code or WebAssembly are installed beside the bundle.
         external: [
           ...Object.keys(JSON.parse(readFileSync(path.join(root, 'package.json'), 'utf8')).dependencies),
