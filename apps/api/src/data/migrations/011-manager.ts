@@ -20,8 +20,11 @@ create index users_by_role on users (role, id);
 create index users_by_credit on users (credit_pence, id);
 create index users_in_order on users (created_at, id);
 
--- For searches by any part of the text.
+-- For searches by any part of the text. Each search reads through the index's queue of recent writes, so that is
+-- kept to 128 kB: the default of 4 MB makes a search ten times slower after a rush of sign-ups.
 create extension if not exists pg_trgm;
-create index users_by_words on users using gin (display_name gin_trgm_ops, email gin_trgm_ops);
-create index audit_entries_by_words on audit_entries using gin (summary gin_trgm_ops);
+create index users_by_words on users using gin (display_name gin_trgm_ops, email gin_trgm_ops)
+  with (gin_pending_list_limit = 128);
+create index audit_entries_by_words on audit_entries using gin (summary gin_trgm_ops)
+  with (gin_pending_list_limit = 128);
 `);
