@@ -46,7 +46,7 @@ export function CheckoutOutcomeScreen({ route }: ScreenProps<'CheckoutOutcome'>)
 }
 
 function wordsFor(
-  { state, cancelReason, expiresAt }: Checkout,
+  { state, cancelReason, expiresAt, paymentPath }: Checkout,
   nowMs: number,
 ): [title: string, text: string] {
   if (state === 'cancelled')
@@ -55,7 +55,10 @@ function wordsFor(
       `${cancelReason ? CANCEL_REASON_TEXT[cancelReason] : ''} Your credit is unchanged.`,
     ];
   if (state === 'paying')
-    return ['Confirming your payment', 'It is going through. There is no need to pay again.'];
+    return [
+      'Confirming your payment',
+      `${paymentPath ? 'We are waiting for your bank. ' : ''}There is no need to pay again.`,
+    ];
   const minutes = Math.ceil((Date.parse(expiresAt) - nowMs) / MINUTE_MS);
   return minutes > 0
     ? [
